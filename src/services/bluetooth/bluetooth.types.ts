@@ -1,0 +1,5 @@
+export type RadioStatus = 'on' | 'off' | 'unauthorized' | 'unsupported';
+
+export interface BluetoothTransport {
+  getRadioStatus(): Promise<RadioStatus>;
+}

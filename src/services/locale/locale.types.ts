@@ -1,0 +1,4 @@
+export interface DeviceLocale {
+  /** ISO 639-1 codes in the user's order of preference. */
+  getLanguageCodes(): string[];
+}
