@@ -1,14 +1,13 @@
 import {initializeApp} from 'firebase-admin/app';
-import {HttpsError, onCall} from 'firebase-functions/https';
+import {getStorage} from 'firebase-admin/storage';
+import {createCloudPhotoStore} from './photos/cloudPhotoStore';
+import {defineGetPhotoUrls} from './photos/getPhotoUrls';
+import {defineUploadPhoto} from './photos/uploadPhoto';
 
 initializeApp();
 
-export const getServerTime = onCall(request => {
-  if (!request.auth) {
-    throw new HttpsError(
-      'unauthenticated',
-      'The request has no valid ID token.',
-    );
-  }
-  return {serverTimeMs: Date.now()};
-});
+const photoStore = createCloudPhotoStore(getStorage());
+
+export * from './coreFunctions';
+export const getPhotoUrls = defineGetPhotoUrls(photoStore);
+export const uploadPhoto = defineUploadPhoto(photoStore);

@@ -1,0 +1,5 @@
+export {reviewDamageReport} from './damage/reviewDamageReport';
+export {syncRepairStatus} from './damage/syncRepairStatus';
+export {getDepotKpis} from './depots/getDepotKpis';
+export {getServerTime} from './getServerTime';
+export {superviseTask} from './tasks/superviseTask';
