@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Fleetwright</string>
+    <string name="app_name" translatable="false">Fleetwright</string>
+    <string name="work_channel_name">Tasks and damage reports</string>
 </resources>

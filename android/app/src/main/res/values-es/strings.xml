@@ -1,0 +1,3 @@
+<resources>
+    <string name="work_channel_name">Tareas e informes de daños</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_primary">@color/brand_accent</color>
+</resources>
