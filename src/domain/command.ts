@@ -103,3 +103,11 @@ export function getCommandTarget(vehicle: Vehicle): CommandTarget {
     vehicleCode: vehicle.code,
   };
 }
+
+export function getFailureOutcome(
+  reason: RetryReason | RefusalReason,
+): SendOutcome {
+  return reason === 'unavailable' || reason === 'unauthenticated'
+    ? {status: 'retryable', reason}
+    : {status: 'refused', reason};
+}

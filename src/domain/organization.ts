@@ -33,3 +33,14 @@ export interface DepotScope {
   branchId: string;
   depotId: string;
 }
+
+export function haveEqualClaims(
+  first: OperatorClaims,
+  second: OperatorClaims,
+): boolean {
+  return (
+    first.role === second.role &&
+    first.defaultBranchId === second.defaultBranchId &&
+    first.branchIds.join() === second.branchIds.join()
+  );
+}
