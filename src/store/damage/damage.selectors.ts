@@ -1,0 +1,78 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {DamageReport} from '../../domain/damageReport';
+import {
+  buildReportFromCommand,
+  getReviewChanges,
+} from '../../domain/damageTransitions';
+import {groupByVehicleId} from '../../domain/groupByVehicleId';
+import {selectActiveBranchId} from '../directory/directory.selectors';
+import {createOverlaySelector} from '../outbox/outbox.selectors';
+import type {RootState} from '../store.types';
+import {selectTasksById} from '../tasks/tasks.selectors';
+
+const NO_REPORTS: DamageReport[] = [];
+
+/** The mirror with the user's reports, reviews and completed repairs applied. */
+export const selectReportsById = createSelector(
+  [
+    (state: RootState) => state.damage.reportsById,
+    createOverlaySelector('damageReport', 'damageReview'),
+    selectTasksById,
+    selectActiveBranchId,
+  ],
+  (mirroredReportsById, commands, tasksById, branchId) => {
+    const reportsById = {...mirroredReportsById};
+    for (const command of commands.filter(
+      ({target}) => target.branchId === branchId,
+    )) {
+      if (command.kind === 'damageReport') {
+        reportsById[command.id] ??= buildReportFromCommand(command);
+        continue;
+      }
+      const report = reportsById[command.payload.reportId];
+      if (report?.status === 'pending') {
+        reportsById[report.id] = {...report, ...getReviewChanges(command)};
+      }
+    }
+    for (const {status, damageReportId, completedAt} of Object.values(
+      tasksById,
+    )) {
+      const report =
+        status === 'completed' && damageReportId
+          ? reportsById[damageReportId]
+          : undefined;
+      if (report?.status === 'approved') {
+        reportsById[report.id] = {
+          ...report,
+          repairedAt: completedAt,
+          isResolved: true,
+        };
+      }
+    }
+    return reportsById;
+  },
+);
+
+export const selectUnresolvedReports = createSelector(
+  [selectReportsById],
+  reportsById =>
+    Object.values(reportsById).filter(report => !report.isResolved),
+);
+
+const selectUnresolvedReportsByVehicleId = createSelector(
+  [selectUnresolvedReports],
+  groupByVehicleId<DamageReport>,
+);
+
+export function selectVehicleUnresolvedReports(
+  state: RootState,
+  vehicleId: string,
+): DamageReport[] {
+  return selectUnresolvedReportsByVehicleId(state).get(vehicleId) ?? NO_REPORTS;
+}
+
+/** The branch's reports that wait for a supervisor's review. */
+export const selectPendingReports = createSelector(
+  [selectUnresolvedReports],
+  reports => reports.filter(report => report.status === 'pending'),
+);

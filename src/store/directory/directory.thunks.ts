@@ -1,0 +1,102 @@
+import {alertRaised} from '../alerts/alerts.slice';
+import {handleListenerFailure} from '../connection/connection.thunks';
+import {selectOnlineSession} from '../connection/connection.selectors';
+import {saveMirror} from '../persistence/persistence.thunks';
+import {readMirrorSlices} from '../persistence/readStoredData';
+import {depotOpened} from '../rootActions';
+import {selectOperator, selectUserId} from '../session/session.slice';
+import type {AppThunk} from '../store.types';
+import {
+  selectActiveBranch,
+  selectActiveDepot,
+  selectDepot,
+  selectDepots,
+} from './directory.selectors';
+import {directoryLoaded} from './directory.slice';
+
+function openDepot(
+  branchId: string,
+  depotId: string | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const userId = selectUserId(getState());
+    if (!userId) {
+      return;
+    }
+    const storedSlices = await readMirrorSlices(services, userId, depotId);
+    const {activeBranchId, activeDepotId} = getState().directory;
+    const isAlreadyOpen =
+      activeBranchId === branchId && activeDepotId === depotId;
+    if (selectUserId(getState()) === userId && !isAlreadyOpen) {
+      dispatch(saveMirror());
+      dispatch(depotOpened({branchId, depotId, storedSlices}));
+    }
+  };
+}
+
+/** Opens the depot on its stored mirror, so switching works offline. */
+export function switchDepot(depotId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const depot = selectDepot(getState(), depotId);
+    if (depot) {
+      await dispatch(openDepot(depot.branchId, depot.id));
+    }
+  };
+}
+
+/** Opens the branch's first depot by name. */
+export function switchBranch(branchId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const depot = selectDepots(getState()).find(
+      candidate => candidate.branchId === branchId,
+    );
+    return dispatch(openDepot(branchId, depot?.id ?? null));
+  };
+}
+
+/** Opens a user's only branch, and leaves a branch or depot that was removed. */
+export function reconcileActiveDepot(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const {branches, activeBranchId, activeDepotId} = state.directory;
+    const isAwaitingChoice = activeBranchId === null && branches.length > 1;
+    if (
+      isAwaitingChoice ||
+      selectActiveDepot(state)?.branchId === activeBranchId
+    ) {
+      return;
+    }
+    const defaultBranchId = selectOperator(state)?.defaultBranchId;
+    const branch =
+      selectActiveBranch(state) ??
+      branches.find(({id}) => id === defaultBranchId) ??
+      branches[0];
+    if (!branch) {
+      return;
+    }
+    dispatch(switchBranch(branch.id));
+    if (activeDepotId !== null) {
+      dispatch(alertRaised({kind: 'depotUnavailable'}));
+    }
+  };
+}
+
+export function refreshDirectory(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {backend}) => {
+    const session = selectOnlineSession(getState());
+    if (!session) {
+      return;
+    }
+    const result = await backend.directory.fetchDirectory(
+      session.operator.branchIds,
+    );
+    if (selectOnlineSession(getState()) !== session) {
+      return;
+    }
+    if (result.status === 'ok') {
+      dispatch(directoryLoaded(result.value));
+    } else {
+      dispatch(handleListenerFailure(result.reason));
+    }
+  };
+}

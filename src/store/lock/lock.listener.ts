@@ -1,0 +1,3 @@
+import type {StoreListener} from '../store.types';
+
+export const startLockKeySync: StoreListener = () => () => {};

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const mapFiltersSlice = createSlice({
+  name: 'mapFilters',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,81 @@
+import type {Command} from '../../domain/command';
+import {getDocumentId} from '../../domain/outbox';
+import {DAY_MS} from '../../domain/time';
+import {getMirroredVehicle} from '../fleet/fleet.slice';
+import type {RootState} from '../store.types';
+
+type MirrorState = Pick<
+  RootState,
+  'outbox' | 'fleet' | 'tasks' | 'damage' | 'directory'
+>;
+
+/**
+ * A listener that subscribed after the acknowledgement has the write. An older
+ * one has it when the document shows it, or has left the listener's query.
+ */
+function isCommandMirrored(
+  {fleet, tasks, damage}: MirrorState,
+  command: Command,
+  acknowledgedAt: number,
+): boolean {
+  const documentId = getDocumentId(command);
+  switch (command.kind) {
+    case 'stateChange': {
+      const stateChangedAt =
+        getMirroredVehicle(fleet, documentId)?.stateChangedAt ?? 0;
+      return (
+        fleet.subscribedAt > acknowledgedAt ||
+        stateChangedAt >= command.createdAt
+      );
+    }
+    case 'taskCreate':
+      return (
+        tasks.subscribedAt > acknowledgedAt || documentId in tasks.tasksById
+      );
+    case 'taskUpdate': {
+      const task = tasks.tasksById[documentId];
+      return (
+        tasks.subscribedAt > acknowledgedAt ||
+        !task ||
+        task.mutationIds.includes(command.id)
+      );
+    }
+    case 'damageReport':
+      return (
+        damage.subscribedAt > acknowledgedAt || documentId in damage.reportsById
+      );
+    case 'damageReview':
+      return damage.reportsById[documentId]?.status !== 'pending';
+    case 'lockEvent':
+      return true;
+  }
+}
+
+/** Returns the acknowledged commands that the mirror contains, in order per document. */
+export function findMirroredCommandIds(
+  state: MirrorState,
+  deviceTimeMs: number,
+): string[] {
+  const commandIds: string[] = [];
+  const blockedDocumentIds = new Set<string>();
+  for (const {command, delivery} of state.outbox) {
+    const documentId = getDocumentId(command);
+    if (
+      delivery.status !== 'acknowledged' ||
+      blockedDocumentIds.has(documentId)
+    ) {
+      continue;
+    }
+    // Another depot's stored mirror lacks the write until that depot is opened online.
+    const isMirrored =
+      command.target.depotId === state.directory.activeDepotId
+        ? isCommandMirrored(state, command, delivery.acknowledgedAt)
+        : deviceTimeMs - delivery.acknowledgedAt > DAY_MS;
+    if (isMirrored) {
+      commandIds.push(command.id);
+    } else {
+      blockedDocumentIds.add(documentId);
+    }
+  }
+  return commandIds;
+}

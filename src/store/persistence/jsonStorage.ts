@@ -1,0 +1,91 @@
+import type {AppServices} from '../../services/dependencies.types';
+
+export type JsonEntries = Record<string, unknown>;
+
+/** JSON values in key-value storage. Operations run in the order of their calls. */
+export interface JsonStorage {
+  /** Returns the entries under `prefix` by the rest of their key. A corrupt value is undefined. */
+  readEntries(prefix: string): Promise<JsonEntries>;
+  /** Writes, in one transaction, the values whose identity changed. */
+  writeEntries(prefix: string, entries: JsonEntries): Promise<void>;
+  /** Removes the entries `names`, or every entry under `prefix`. */
+  removeEntries(prefix: string, names?: string[]): Promise<void>;
+}
+
+export function createJsonStorage({
+  storage,
+  crashReporter,
+}: Pick<AppServices, 'storage' | 'crashReporter'>): JsonStorage {
+  // Weak keys let the mirror of a depot that is no longer open be collected.
+  const storedValuesByKey = new Map<string, WeakSet<object>>();
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  }
+
+  const markStored = (key: string, value: unknown) =>
+    storedValuesByKey.set(key, new WeakSet([Object(value)]));
+  const isStored = (key: string, value: unknown) =>
+    storedValuesByKey.get(key)?.has(Object(value));
+  const listKeys = async (prefix: string) =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+  function parseValue(key: string, json: string | null): unknown {
+    try {
+      const value = JSON.parse(json ?? '');
+      markStored(key, value);
+      return value;
+    } catch {
+      crashReporter.recordError(
+        new Error(`A stored value of length ${json?.length} is not valid JSON`),
+      );
+      return undefined;
+    }
+  }
+
+  return {
+    readEntries: prefix =>
+      enqueueOperation(async () => {
+        const jsonByKey = await storage.getMany(await listKeys(prefix));
+        return Object.fromEntries(
+          Object.entries(jsonByKey).map(([key, json]) => [
+            key.slice(prefix.length),
+            parseValue(key, json),
+          ]),
+        );
+      }),
+
+    writeEntries: (prefix, entries) =>
+      enqueueOperation(async () => {
+        const changedEntries = Object.entries(entries).filter(
+          ([name, value]) => !isStored(prefix + name, value),
+        );
+        if (changedEntries.length > 0) {
+          await storage.setMany(
+            Object.fromEntries(
+              changedEntries.map(([name, value]) => [
+                prefix + name,
+                JSON.stringify(value),
+              ]),
+            ),
+          );
+          changedEntries.forEach(([name, value]) =>
+            markStored(prefix + name, value),
+          );
+        }
+      }),
+
+    removeEntries: (prefix, names) =>
+      enqueueOperation(async () => {
+        const keys =
+          names?.map(name => prefix + name) ?? (await listKeys(prefix));
+        keys.forEach(key => storedValuesByKey.delete(key));
+        await storage.removeMany(keys);
+      }),
+  };
+}

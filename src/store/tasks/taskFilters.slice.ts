@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const taskFiltersSlice = createSlice({
+  name: 'taskFilters',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,77 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {TaskUpdateCommand} from '../../domain/command';
+import {groupByVehicleId} from '../../domain/groupByVehicleId';
+import {isTaskOpen, type Task} from '../../domain/task';
+import {
+  buildTaskFromCommand,
+  getTaskChanges,
+} from '../../domain/taskTransitions';
+import {selectActiveDepotId} from '../directory/directory.selectors';
+import {createOverlaySelector} from '../outbox/outbox.selectors';
+import type {RootState} from '../store.types';
+
+const NO_TASKS: Task[] = [];
+
+export const selectTaskCommands = createOverlaySelector(
+  'taskCreate',
+  'taskUpdate',
+);
+
+// Memoized, so that an overlaid task keeps its identity and its row does not render again.
+const buildUnsyncedTask = weakMapMemoize(buildTaskFromCommand);
+const applyTaskUpdate = weakMapMemoize(
+  (task: Task, command: TaskUpdateCommand): Task => ({
+    ...task,
+    ...getTaskChanges(task, command),
+  }),
+);
+
+/** The mirror with the user's commands applied, so it includes tasks that the user just closed. */
+export const selectTasksById = createSelector(
+  [
+    (state: RootState) => state.tasks.tasksById,
+    selectTaskCommands,
+    selectActiveDepotId,
+  ],
+  (mirroredTasksById, commands, depotId) => {
+    const tasksById = {...mirroredTasksById};
+    for (const command of commands.filter(
+      ({target}) => target.depotId === depotId,
+    )) {
+      if (command.kind === 'taskCreate') {
+        tasksById[command.id] ??= buildUnsyncedTask(command);
+        continue;
+      }
+      const task = tasksById[command.payload.taskId];
+      if (task && isTaskOpen(task) && !task.mutationIds.includes(command.id)) {
+        tasksById[task.id] = applyTaskUpdate(task, command);
+      }
+    }
+    return tasksById;
+  },
+);
+
+/** The one definition of "open", for the list, the radar, the map filter and the badges. */
+export const selectOpenTasks = createSelector([selectTasksById], tasksById =>
+  Object.values(tasksById).filter(isTaskOpen),
+);
+
+export const selectOpenTasksByVehicleId = createSelector(
+  [selectOpenTasks],
+  groupByVehicleId<Task>,
+);
+
+export function selectVehicleOpenTasks(
+  state: RootState,
+  vehicleId: string,
+): Task[] {
+  return selectOpenTasksByVehicleId(state).get(vehicleId) ?? NO_TASKS;
+}
+
+export function selectTask(state: RootState, taskId: string): Task | undefined {
+  return selectTasksById(state)[taskId];
+}
+
+export function selectAreTasksLoaded(state: RootState): boolean {
+  return state.tasks.subscribedAt !== 0;
+}

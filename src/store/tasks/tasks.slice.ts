@@ -1,0 +1,27 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Task} from '../../domain/task';
+
+interface TasksState {
+  /** The active depot's open tasks as the server last reported them. */
+  tasksById: Record<string, Task>;
+  /** Device time at which their listener subscribed; 0 before the first load. */
+  subscribedAt: number;
+}
+
+const initialState: TasksState = {tasksById: {}, subscribedAt: 0};
+
+export const tasksSlice = createSlice({
+  name: 'tasks',
+  initialState,
+  reducers: {
+    openTasksReceived: (
+      _state,
+      {payload}: PayloadAction<{tasks: Task[]; subscribedAt: number}>,
+    ) => ({
+      tasksById: Object.fromEntries(payload.tasks.map(task => [task.id, task])),
+      subscribedAt: payload.subscribedAt,
+    }),
+  },
+});
+
+export const {openTasksReceived} = tasksSlice.actions;
