@@ -39,6 +39,7 @@ module.exports = {
   ignorePatterns: ['build/', 'coverage/', 'android/', 'ios/', 'vendor/'],
   rules: {
     'react-native/no-color-literals': 'error',
+    'react/react-in-jsx-scope': 'off',
   },
   overrides: [
     {

@@ -43,3 +43,12 @@ export const selectOperatorNamesById = createSelector(
   [selectOperators],
   operators => new Map(operators.map(({id, displayName}) => [id, displayName])),
 );
+
+export const selectBranchesWithDepots = createSelector(
+  [selectBranches, selectDepots],
+  (branches, depots) =>
+    branches.map(branch => ({
+      ...branch,
+      depots: depots.filter(({branchId}) => branchId === branch.id),
+    })),
+);

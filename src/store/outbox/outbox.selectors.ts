@@ -2,6 +2,7 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {Command} from '../../domain/command';
 import {
+  getCommandPhotos,
   getDocumentId,
   isOverlaid,
   isUnsent,
@@ -65,5 +66,19 @@ export function createOverlaySelector<Kind extends Command['kind']>(
         .map(item => item.command)
         .filter(hasKind),
     {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+  );
+}
+
+/** True while a write without photos is being sent or is about to be. */
+export function selectIsSendingWrites({
+  connection,
+  outbox,
+}: RootState): boolean {
+  return (
+    connection.status === 'online' &&
+    outbox.some(
+      ({command, delivery}) =>
+        delivery.status === 'pending' && getCommandPhotos(command).length === 0,
+    )
   );
 }

@@ -65,18 +65,29 @@ export function enqueueCommands(
   };
 }
 
-/** Makes the items that hit a retryable error sendable: all, or `commandId` only. */
-export function retryOutboxItems(commandId?: string): AppThunk {
+/** Makes every item that hit a retryable error sendable at once. */
+export function retryOutboxItems(): AppThunk {
   return (dispatch, getState) => {
     const commandIds = getState()
       .outbox.filter(
         ({delivery}) =>
           delivery.status === 'failed' || delivery.status === 'backoff',
       )
-      .map(item => item.command.id)
-      .filter(id => commandId === undefined || id === commandId);
+      .map(item => item.command.id);
     if (commandIds.length > 0) {
       dispatch(itemsUpdated({commandIds, changes: {delivery: PENDING}}));
+    }
+  };
+}
+
+/** Sends a failed or refused item again. */
+export function retryOutboxItem(commandId: string): AppThunk {
+  return (dispatch, getState) => {
+    const item = selectOutboxItem(getState(), commandId);
+    if (item && requiresUserAction(item)) {
+      dispatch(
+        itemsUpdated({commandIds: [commandId], changes: {delivery: PENDING}}),
+      );
     }
   };
 }

@@ -36,3 +36,16 @@ export function openSystemSettings(
   return (_dispatch, _getState, {permissions}) =>
     permissions.openSettings(page);
 }
+
+/** The action of an "Allow" button: prompts, or opens the settings once blocked. */
+export function requestPermissionOrOpenSettings(
+  name: PermissionName,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectPermissionStatus(getState(), name) === 'blocked') {
+      await dispatch(openSystemSettings('app'));
+    } else {
+      await dispatch(requestPermission(name));
+    }
+  };
+}

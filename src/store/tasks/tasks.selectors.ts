@@ -8,6 +8,7 @@ import {
 } from '../../domain/taskTransitions';
 import {selectActiveDepotId} from '../directory/directory.selectors';
 import {createOverlaySelector} from '../outbox/outbox.selectors';
+import {selectUserId} from '../session/session.slice';
 import type {RootState} from '../store.types';
 
 const NO_TASKS: Task[] = [];
@@ -54,6 +55,11 @@ export const selectTasksById = createSelector(
 /** The one definition of "open", for the list, the radar, the map filter and the badges. */
 export const selectOpenTasks = createSelector([selectTasksById], tasksById =>
   Object.values(tasksById).filter(isTaskOpen),
+);
+
+export const selectMyOpenTasks = createSelector(
+  [selectOpenTasks, selectUserId],
+  (tasks, userId) => tasks.filter(task => task.assigneeId === userId),
 );
 
 export const selectOpenTasksByVehicleId = createSelector(

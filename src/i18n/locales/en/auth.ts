@@ -1,0 +1,51 @@
+export const auth = {
+  tagline: 'Keep every vehicle on the street.',
+  signIn: 'Sign in',
+  email: 'Work email',
+  emailPlaceholder: 'name@operator.example',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot password?',
+  footnote: 'For fleet staff. Your operator creates your account.',
+  emailRequired: 'Enter your work email.',
+  emailInvalid: 'Enter a full address, like name@operator.example.',
+  passwordRequired: 'Enter your password.',
+  failure: {
+    invalidCredentials: 'Wrong email or password. Operator account required.',
+    notOperator: 'Operator account required.',
+    disabled: 'This account is disabled. Ask your supervisor.',
+    rateLimited: 'Too many attempts. Wait a few minutes and try again.',
+    unavailable:
+      'Cannot reach the server. Check your connection and try again.',
+  },
+  signedOut: {
+    disabled: 'You were signed out because your account was disabled.',
+    expired:
+      'Your session ended because your account or password changed. Sign in again.',
+    notOperator:
+      'You were signed out because your operator access was removed.',
+  },
+  reset: {
+    title: 'Reset password',
+    subtitle: 'We email you a link to choose a new one.',
+    submit: 'Send reset link',
+    sent: 'If {{email}} has an account, a reset link is on its way.',
+  },
+  branch: {
+    title: 'Choose your branch',
+    subtitle: 'Where are you working today? You can switch later.',
+    loadingTitle: 'Welcome',
+    loadingSubtitle: 'Loading your branches and depots.',
+    default: 'Your default',
+    depotCount_one: '{{count, number}} depot',
+    depotCount_other: '{{count, number}} depots',
+    continue: 'Continue',
+    noDepots: 'This branch has no depot yet. Ask your operator to add one.',
+    noBranchesTitle: 'No branch yet',
+    noBranchesMessage: 'Ask your operator to add you to a branch.',
+    checkAgain: 'Check again',
+    offlineTitle: 'Waiting for a connection',
+    offlineMessage: 'Your branches load as soon as the server answers.',
+  },
+};

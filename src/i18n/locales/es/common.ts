@@ -1,0 +1,33 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Fleetwright',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  dismiss: 'Descartar aviso',
+  done: 'Listo',
+  loading: 'Cargando',
+  optional: 'Opcional',
+  retry: 'Reintentar',
+  undo: 'Deshacer',
+  offline: 'Sin conexión',
+  offlineAsOf: 'Sin conexión – datos de {{time}}',
+  waitingToSync: 'Pendiente de envío',
+  loadFailed: 'No se pudo cargar.',
+  loadsWhenOnline: 'Se cargará al recuperar la conexión.',
+  formerColleague: 'Antiguo compañero',
+  platform: 'Plataforma de flota',
+  characterCount: '{{length, number}} / {{maxLength, number}}',
+  noteTooLong_one: 'Demasiado largo. Quita {{count, number}} carácter.',
+  noteTooLong_other: 'Demasiado largo. Quita {{count, number}} caracteres.',
+  tabs: {
+    home: 'Inicio',
+    map: 'Mapa',
+    scan: 'Escanear',
+    tasks: 'Tareas',
+    settings: 'Ajustes',
+    myTasks_one: '{{count, number}} tarea es tuya',
+    myTasks_other: '{{count, number}} tareas son tuyas',
+  },
+};

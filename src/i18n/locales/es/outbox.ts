@@ -1,0 +1,92 @@
+import type {Translation} from '../en';
+
+export const outbox: Translation['outbox'] = {
+  title: 'Bandeja de salida',
+  itemCount_one: '{{count, number}} cambio en este teléfono',
+  itemCount_other: '{{count, number}} cambios en este teléfono',
+  emptyTitle: 'Nada que enviar',
+  emptyMessage: 'Lo que hagas sin conexión espera aquí y se envía solo.',
+  status: {
+    synced: 'Todo enviado',
+    waiting_one: '{{count, number}} por enviar',
+    waiting_other: '{{count, number}} por enviar',
+    actionRequired_one: '{{count, number}} por revisar',
+    actionRequired_other: '{{count, number}} por revisar',
+  },
+  section: {
+    actionRequired: 'Por revisar',
+    offline: 'Se enviará al recuperar la conexión',
+    sending: 'Enviando',
+  },
+  command: {
+    stateChange: 'Cambiar a {{state}}',
+    taskCreate: 'Nueva tarea: {{category}}',
+    start: 'Empezar: {{category}}',
+    complete: 'Completar: {{category}}',
+    release: 'Liberar: {{category}}',
+    assign: 'Asignar: {{category}}',
+    cancel: 'Cancelar: {{category}}',
+    damageReport: 'Parte de daños',
+    approve: 'Aprobar parte de daños',
+    reject: 'Rechazar parte de daños',
+    lock: {
+      ok: 'Bloqueado por Bluetooth',
+      failed: 'Intento de bloqueo fallido',
+    },
+    unlock: {
+      ok: 'Desbloqueado por Bluetooth',
+      failed: 'Intento de desbloqueo fallido',
+    },
+    open_battery: {
+      ok: 'Compartimento abierto',
+      failed: 'El compartimento no se abrió',
+    },
+  },
+  photoProgress_one: '{{sentCount}} de {{count}} foto enviada',
+  photoProgress_other: '{{sentCount}} de {{count}} fotos enviadas',
+  attempt: 'Intento {{attemptNumber}} de {{maxAttemptCount}}',
+  badge: {
+    conflict: 'Conflicto',
+    failed: 'Fallido',
+    refused: 'Rechazado',
+  },
+  cause: {
+    conflict: 'Modificado por otra persona',
+    superseded: 'Alguien puso un estado más reciente',
+    failed: 'El servidor no respondió',
+    denied: 'El servidor rechazó el cambio',
+    notFound: 'Ya no existe en el servidor',
+    invalid: 'El servidor no aceptó los datos',
+    invalidPhoto: 'No se pudo leer una foto',
+    alreadyReviewed: 'Otro supervisor ya lo revisó',
+  },
+  detail: {
+    failed:
+      'Lo intentamos {{maxAttemptCount}} veces. Tu trabajo está a salvo en este teléfono.',
+    refused: 'Lo que escribiste se queda aquí hasta que lo descartes.',
+    completed: '{{name}} completó la tarea ({{time}}).',
+    cancelled: 'La tarea se canceló ({{time}}).',
+    assignedToYou: 'Ahora la tarea es tuya ({{time}}).',
+    assignedToOther: 'Ahora la tarea es de {{name}} ({{time}}).',
+    unassigned: 'La tarea está abierta y sin asignar ({{time}}).',
+  },
+  attachedPhoto: 'Foto adjunta',
+  reapply: 'Volver a aplicar',
+  retryAll: 'Reintentar todo',
+  discard: 'Descartar',
+  discardTitle: '¿Descartar este cambio?',
+  discardMessage:
+    'Se borra de este teléfono con sus notas y fotos. No se puede deshacer.',
+  discardConfirm: 'Descartar cambio',
+  keep: 'Conservar',
+  alert: {
+    notApplied: '{{vehicles}}: no se guardó. {{cause}}.',
+    notSent: '{{vehicles}}: aún sin enviar. {{cause}}.',
+    moreVehicles: '{{vehicles}} y {{remainingCount, number}} más',
+    review: 'Revisar',
+    saveFailed:
+      'No se guardó: el almacenamiento del teléfono está lleno. Libera espacio y vuelve a probar.',
+    depotUnavailable: 'Tu base ya no está disponible, así que se abrió otra.',
+    roleChanged: 'Tu operador cambió tu rol.',
+  },
+};

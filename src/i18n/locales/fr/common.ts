@@ -1,0 +1,33 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Fleetwright',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  dismiss: 'Masquer',
+  done: 'Terminé',
+  loading: 'Chargement',
+  optional: 'Facultatif',
+  retry: 'Réessayer',
+  undo: 'Annuler',
+  offline: 'Hors ligne',
+  offlineAsOf: 'Hors ligne – état\u00A0: {{time}}',
+  waitingToSync: 'En attente d’envoi',
+  loadFailed: 'Chargement impossible.',
+  loadsWhenOnline: 'Se chargera au retour du réseau.',
+  formerColleague: 'Ancien collègue',
+  platform: 'Plateforme de flotte',
+  characterCount: '{{length, number}} / {{maxLength, number}}',
+  noteTooLong_one: 'Trop long. Retirez {{count, number}} caractère.',
+  noteTooLong_other: 'Trop long. Retirez {{count, number}} caractères.',
+  tabs: {
+    home: 'Accueil',
+    map: 'Carte',
+    scan: 'Scanner',
+    tasks: 'Tâches',
+    settings: 'Réglages',
+    myTasks_one: '{{count, number}} tâche vous est attribuée',
+    myTasks_other: '{{count, number}} tâches vous sont attribuées',
+  },
+};

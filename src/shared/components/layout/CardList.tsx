@@ -1,0 +1,28 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../../theme';
+
+/** FlashList would otherwise scroll away from the top when a row is inserted there. */
+const CONTENT_POSITION = {disabled: true};
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/** A FlashList with the screen's padding and the gap between cards. */
+export function CardList<Item>(listProps: FlashListProps<Item>) {
+  return (
+    <FlashList
+      ItemSeparatorComponent={RowSeparator}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: SPACING.lg},
+  separator: {height: SPACING.sm},
+});
