@@ -1,0 +1,3 @@
+export function BulkActionScreen() {
+  return null;
+}

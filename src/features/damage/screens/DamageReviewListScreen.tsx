@@ -1,0 +1,3 @@
+export function DamageReviewListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportDamageScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VehicleHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VehicleSubsetScreen() {
+  return null;
+}
