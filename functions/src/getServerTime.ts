@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import {defineCallable} from './shared/defineCallable';
+import {defineCallable} from './common/defineCallable';
 
 export const getServerTime = defineCallable<'getServerTime'>(
   Joi.valid(null),

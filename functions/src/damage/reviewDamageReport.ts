@@ -26,10 +26,10 @@ import {
   assertBranchMember,
   assertSupervisorCommand,
   type Caller,
-} from '../shared/access';
-import {defineCallable} from '../shared/defineCallable';
-import {buildTaskWrite, getReference, parseSnapshot} from '../shared/documents';
-import {buildCommandSchema, idSchema} from '../shared/schemas';
+} from '../common/access';
+import {defineCallable} from '../common/defineCallable';
+import {buildTaskWrite, getReference, parseSnapshot} from '../common/documents';
+import {buildCommandSchema, idSchema} from '../common/schemas';
 
 const commandSchema = buildCommandSchema('damageReview', {
   reportId: idSchema,

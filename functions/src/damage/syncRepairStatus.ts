@@ -6,7 +6,7 @@ import {
 } from '../../../src/domain/documents/damageReportDocument';
 import {parseTask} from '../../../src/domain/documents/taskDocument';
 import {isTaskOpen} from '../../../src/domain/task';
-import {getReference, parseSnapshot} from '../shared/documents';
+import {getReference, parseSnapshot} from '../common/documents';
 import {getRepairChanges} from './repairChanges';
 
 /** Updates the linked damage report when its repair task is closed. */

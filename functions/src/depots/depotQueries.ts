@@ -2,8 +2,8 @@ import {getFirestore, type Query} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 import {parseDepot} from '../../../src/domain/documents/organizationDocuments';
 import type {DepotScope} from '../../../src/domain/organization';
-import {assertBranchMember, type Caller} from '../shared/access';
-import {getReference, parseSnapshot} from '../shared/documents';
+import {assertBranchMember, type Caller} from '../common/access';
+import {getReference, parseSnapshot} from '../common/documents';
 
 /** Throws unless `depotId` exists in one of the branches of `caller`. */
 export async function authorizeDepot(

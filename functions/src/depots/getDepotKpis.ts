@@ -5,9 +5,9 @@ import type {DepotScope} from '../../../src/domain/organization';
 import {OPEN_TASK_STATUSES} from '../../../src/domain/task';
 import type {Vehicle} from '../../../src/domain/vehicle';
 import {STATE_IDS, type StateId} from '../../../src/domain/vehicleState';
-import {defineCallable} from '../shared/defineCallable';
-import {parseSnapshot} from '../shared/documents';
-import {depotRequestSchema} from '../shared/schemas';
+import {defineCallable} from '../common/defineCallable';
+import {parseSnapshot} from '../common/documents';
+import {depotRequestSchema} from '../common/schemas';
 import {authorizeDepot, buildDepotQuery} from './depotQueries';
 
 /** Selects the counted fields and those without which a vehicle is skipped. */

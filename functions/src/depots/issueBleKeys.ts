@@ -4,8 +4,8 @@ import {defineSecret} from 'firebase-functions/params';
 import {readString} from '../../../src/domain/documents/fields';
 import {parseOperatorClaims} from '../../../src/domain/documents/organizationDocuments';
 import {deriveBleKeys} from '../../../src/domain/lock/keyDerivation';
-import {defineCallable} from '../shared/defineCallable';
-import {depotRequestSchema} from '../shared/schemas';
+import {defineCallable} from '../common/defineCallable';
+import {depotRequestSchema} from '../common/schemas';
 import {authorizeDepot, buildDepotQuery} from './depotQueries';
 
 const masterSecret = defineSecret('BLE_MASTER_SECRET');

@@ -3,9 +3,9 @@ import Joi from 'joi';
 import {readString} from '../../../src/domain/documents/fields';
 import type {PhotoUrls} from '../../../src/domain/photo';
 import {MINUTE_MS} from '../../../src/domain/time';
-import {defineCallable} from '../shared/defineCallable';
-import {getReference} from '../shared/documents';
-import {idSchema} from '../shared/schemas';
+import {defineCallable} from '../common/defineCallable';
+import {getReference} from '../common/documents';
+import {idSchema} from '../common/schemas';
 import type {PhotoStore} from './photoStore.types';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;

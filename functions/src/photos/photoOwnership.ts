@@ -2,7 +2,7 @@ import type {DocumentSnapshot, Transaction} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 import {readList, readString} from '../../../src/domain/documents/fields';
 import {MAX_REPORT_PHOTO_COUNT} from '../../../src/domain/limits';
-import {getReference} from '../shared/documents';
+import {getReference} from '../common/documents';
 import type {PhotoDetails} from './storePhoto';
 
 /** Throws unless `snapshot` exists and equals `photo` in all `fieldNames`. */

@@ -1,9 +1,9 @@
 import {getFirestore} from 'firebase-admin/firestore';
 import Joi from 'joi';
-import {assertBranchMember} from '../shared/access';
-import {defineCallable} from '../shared/defineCallable';
-import {getReference} from '../shared/documents';
-import {idSchema, timeSchema} from '../shared/schemas';
+import {assertBranchMember} from '../common/access';
+import {defineCallable} from '../common/defineCallable';
+import {getReference} from '../common/documents';
+import {idSchema, timeSchema} from '../common/schemas';
 import {
   addToReportManifest,
   assertFieldsMatch,

@@ -16,10 +16,10 @@ import {
   assertBranchMember,
   assertSupervisorCommand,
   type Caller,
-} from '../shared/access';
-import {defineCallable} from '../shared/defineCallable';
-import {buildTaskWrite, getReference, parseSnapshot} from '../shared/documents';
-import {buildCommandSchema, idSchema, timeSchema} from '../shared/schemas';
+} from '../common/access';
+import {defineCallable} from '../common/defineCallable';
+import {buildTaskWrite, getReference, parseSnapshot} from '../common/documents';
+import {buildCommandSchema, idSchema, timeSchema} from '../common/schemas';
 
 const commandSchema = buildCommandSchema('taskUpdate', {
   taskId: idSchema,

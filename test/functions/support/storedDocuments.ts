@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   buildTaskWrite,
   parseSnapshot,
-} from '../../../functions/src/shared/documents';
+} from '../../../functions/src/common/documents';
 import {
   parseDamageReport,
   serializeDamageReport,
