@@ -1,0 +1,68 @@
+import sharp from 'sharp';
+import {VEHICLE_DRAWINGS} from '../../../src/assets/drawings/vehicleDrawings';
+import {drawStreet} from './drawStreet';
+import type {PhotoScene} from './photoScene.types';
+
+const WIDTH_PX = 960;
+const HEIGHT_PX = 720;
+
+const CRACK_PATH =
+  'M0 0l-3-4 1-4-4-5-1-6M0 0l5-2 3-4 6-1M0 0l3 5-1 4 4 5v5M0 0l-5 2-3 4-6 1M-2-8l4-3M2 9l-4 3M8-6l1-5';
+const SCRATCH_PATH =
+  'M-19 3q16-7 36-7M-15 6q15-6 34-6M-16-2q9-4 20-5M-6 8q9-3 18-3';
+
+const DAMAGE_DRAWINGS = {
+  crack: `
+    <path d="${CRACK_PATH}" stroke="#EAF3F4" stroke-width="1.7"/>
+    <path d="${CRACK_PATH}" stroke="#0B1C20" stroke-width="0.9"/>
+    <path d="M-2.5-2l4-1 1.5 3.5-3 2.5-3-1.5Z" fill="#0B1C20"/>`,
+  scratch: `
+    <path d="${SCRATCH_PATH}" stroke="#0B1C20" stroke-width="1.5" opacity="0.5"/>
+    <path d="${SCRATCH_PATH}" stroke="#F4F8F8" stroke-width="0.8" stroke-dasharray="14 1.5 5 1"/>`,
+};
+
+function getViewBox({isCloseUp, focus}: PhotoScene): string {
+  return isCloseUp
+    ? `${focus.x - 72} ${focus.y - 54} 144 108`
+    : '-20 -48 360 270';
+}
+
+function drawVehicle({type, focus, damage}: PhotoScene): string {
+  const vehicle = VEHICLE_DRAWINGS[type].replace(
+    '<svg ',
+    '<svg width="320" height="180" ',
+  );
+  if (!damage) {
+    return vehicle;
+  }
+  return `${vehicle}
+    <mask id="body" style="mask-type:alpha">${vehicle}</mask>
+    <g mask="url(#body)">
+      <g transform="translate(${focus.x} ${focus.y})" fill="none" stroke-linecap="round" stroke-linejoin="round">${DAMAGE_DRAWINGS[damage]}</g>
+    </g>`;
+}
+
+function drawScene(scene: PhotoScene): string {
+  const shadowRadius = scene.type === 'car' ? 170 : 140;
+  return `
+    <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH_PX}" height="${HEIGHT_PX}" viewBox="${getViewBox(scene)}">
+      <radialGradient id="light">
+        <stop stop-color="#FFF1CF" stop-opacity="0.5"/>
+        <stop offset="1" stop-color="#FFF1CF" stop-opacity="0"/>
+      </radialGradient>
+      <radialGradient id="shadow">
+        <stop offset="0.5" stop-opacity="0.3"/>
+        <stop offset="1" stop-opacity="0"/>
+      </radialGradient>
+      ${drawStreet(scene.backdrop)}
+      <ellipse cx="165" cy="110" rx="220" ry="150" fill="url(#light)"/>
+      <ellipse cx="162" cy="171" rx="${shadowRadius}" ry="9" fill="url(#shadow)"/>
+      ${drawVehicle(scene)}
+    </svg>`;
+}
+
+export function renderScene(scene: PhotoScene): Promise<Buffer> {
+  return sharp(Buffer.from(drawScene(scene).trim()))
+    .jpeg({quality: 90})
+    .toBuffer();
+}
