@@ -17,7 +17,7 @@ export const SHOWCASE_TASKS = {
       assigneeId: 'colleague',
       note: 'Sticker over the QR code.',
       completionNote: 'Sticker removed. The code scans again.',
-      ageMs: DAY_MS,
+      ageMs: 43.5 * HOUR_MS,
     },
     {
       category: 'relocation',
@@ -30,7 +30,7 @@ export const SHOWCASE_TASKS = {
       status: 'completed',
       assigneeId: 'technician',
       completionNote: 'All good after the fender repair.',
-      ageMs: 4 * DAY_MS,
+      ageMs: 83.5 * HOUR_MS,
     },
   ],
   ebike: [

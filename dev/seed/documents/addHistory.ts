@@ -4,7 +4,7 @@ import type {StateId} from '../../../src/domain/vehicleState';
 import {getTechnicianIds} from '../operators';
 import type {VehicleContext} from '../seed.types';
 
-const STATE_DURATION_RANGE_MS = {min: 16 * HOUR_MS, max: 24 * HOUR_MS};
+const STATE_DURATION_MS = 20 * HOUR_MS;
 
 export function addLockEvent(
   {data, faker, scope}: VehicleContext,
@@ -83,7 +83,7 @@ export function addStateChanges(
     }
     authorIds.push(userId);
     toStateId = fromStateId;
-    at -= faker.number.int(STATE_DURATION_RANGE_MS);
+    at -= STATE_DURATION_MS;
   }
   return authorIds[0] ?? null;
 }

@@ -7,15 +7,14 @@ const WIDTH_PX = 960;
 const HEIGHT_PX = 720;
 
 const CRACK_PATH =
-  'M0 0l-3-4 1-4-4-5-1-6M0 0l5-2 3-4 6-1M0 0l3 5-1 4 4 5v5M0 0l-5 2-3 4-6 1M-2-8l4-3M2 9l-4 3M8-6l1-5';
+  'M-19-13l5 1.5 2 4 5.5 1 1.5 4.5 5 2 2.5 3.5 5.5-0.5 3 4.5 5 1 4 4M-5-2l-1 4 2 3-1 3M2.5 3.5l2-4 4-2';
 const SCRATCH_PATH =
   'M-19 3q16-7 36-7M-15 6q15-6 34-6M-16-2q9-4 20-5M-6 8q9-3 18-3';
 
 const DAMAGE_DRAWINGS = {
   crack: `
-    <path d="${CRACK_PATH}" stroke="#EAF3F4" stroke-width="1.7"/>
-    <path d="${CRACK_PATH}" stroke="#0B1C20" stroke-width="0.9"/>
-    <path d="M-2.5-2l4-1 1.5 3.5-3 2.5-3-1.5Z" fill="#0B1C20"/>`,
+    <path d="${CRACK_PATH}" stroke="#EAF3F4" stroke-width="0.9" transform="translate(-0.3 0.6)"/>
+    <path d="${CRACK_PATH}" stroke="#0B1C20" stroke-width="0.9"/>`,
   scratch: `
     <path d="${SCRATCH_PATH}" stroke="#0B1C20" stroke-width="1.5" opacity="0.5"/>
     <path d="${SCRATCH_PATH}" stroke="#F4F8F8" stroke-width="0.8" stroke-dasharray="14 1.5 5 1"/>`,
@@ -44,10 +43,11 @@ function drawVehicle({type, focus, damage}: PhotoScene): string {
 
 function drawScene(scene: PhotoScene): string {
   const shadowRadius = scene.type === 'car' ? 170 : 140;
+  const lightOpacity = scene.backdrop === 'night' ? 0.62 : 0.25;
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH_PX}" height="${HEIGHT_PX}" viewBox="${getViewBox(scene)}">
       <radialGradient id="light">
-        <stop stop-color="#FFF1CF" stop-opacity="0.5"/>
+        <stop offset="0.4" stop-color="#FFF1CF" stop-opacity="${lightOpacity}"/>
         <stop offset="1" stop-color="#FFF1CF" stop-opacity="0"/>
       </radialGradient>
       <radialGradient id="shadow">
