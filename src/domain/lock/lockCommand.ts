@@ -1,0 +1,55 @@
+import type {LoggedLockAction} from '../lockEvent';
+
+export type LockAction = LoggedLockAction | 'ring';
+
+export interface LockState {
+  isLocked: boolean;
+  isBatteryBayOpen: boolean;
+}
+
+/** The vehicle answered that it did not execute the command. */
+export type VehicleRefusalReason =
+  'keyRejected' | 'keyExpired' | 'moving' | 'unsupportedAction';
+
+/** The phone cannot scan, so no vehicle was contacted. */
+export type RadioFailureReason =
+  | 'radioOff'
+  | 'radioUnsupported'
+  | 'permissionDenied'
+  | 'locationOff'
+  | 'scanThrottled';
+
+export type LockFailureReason =
+  | RadioFailureReason
+  | VehicleRefusalReason
+  /** The vehicle has no `bleId` or no `bleKeyRef`. */
+  | 'noLock'
+  | 'noKey'
+  /** The command was not sent. */
+  | 'noResponse'
+  /** The command may have been executed, but no authentic response arrived. */
+  | 'unconfirmed'
+  /** The vehicle executed the command without reaching the requested state. */
+  | 'jammed';
+
+export type LockOutcome =
+  | {status: 'confirmed'}
+  | {status: 'failed'; reason: LockFailureReason}
+  /** The command was not sent. */
+  | {status: 'cancelled'};
+
+export const LOCK_STEPS = ['scanning', 'connecting', 'confirming'] as const;
+export type LockStep = (typeof LOCK_STEPS)[number];
+
+export function hasReachedState(action: LockAction, state: LockState): boolean {
+  switch (action) {
+    case 'lock':
+      return state.isLocked;
+    case 'unlock':
+      return !state.isLocked;
+    case 'open_battery':
+      return state.isBatteryBayOpen;
+    case 'ring':
+      return true;
+  }
+}
