@@ -1,3 +1,3 @@
 <resources>
-    <string name="work_channel_name">Tareas e informes de daños</string>
+    <string name="work_channel_name">Tareas y partes de daños</string>
 </resources>

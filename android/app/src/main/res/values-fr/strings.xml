@@ -1,3 +1,3 @@
 <resources>
-    <string name="work_channel_name">Tâches et rapports de dommages</string>
+    <string name="work_channel_name">Tâches et signalements de dégâts</string>
 </resources>
