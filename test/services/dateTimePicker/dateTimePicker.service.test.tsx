@@ -93,6 +93,10 @@ describe('DateTimePicker on Android', () => {
 });
 
 describe('DateTimePicker on iOS', () => {
+  // Stops the sheet's animation from updating outside act().
+  beforeAll(() => jest.useFakeTimers());
+  afterAll(() => jest.useRealTimers());
+
   it('confirms the selected time with Done', () => {
     const {onConfirm} = renderPicker('ios');
     const picker = screen.UNSAFE_getByType('NativeDateTimePicker');
