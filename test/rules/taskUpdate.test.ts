@@ -155,13 +155,35 @@ describe('a completion', () => {
   );
 
   it.each([
+    [12, true],
+    [13, false],
+  ])(
+    'with a photo and %i failed items is allowed: %p',
+    async (itemCount, expected) => {
+      const id = randomUUID();
+      const failedItem = {
+        ...PASSED_ITEM,
+        result: 'failed',
+        damageReportId: 'report-1',
+      };
+      const action = {
+        ...COMPLETE,
+        note: 'Done',
+        photo: await storeTaskPhoto(id),
+        inspection: Array(itemCount).fill(failedItem),
+      };
+
+      expect(await isActionAllowed('owner', action, {id})).toBe(expected);
+    },
+  );
+
+  it.each([
     ['an oversized note', {completionNote: OVERSIZED_TEXT}],
     ['a numeric note', {completionNote: 7}],
     ['no time', {completedAt: null}],
     ['a future time', {completedAt: FUTURE_TIME}],
     ['a photo that was not uploaded', {completionPhotoId: 'missing'}],
     ['a string as inspection', {inspection: ''}],
-    ['too many inspection items', {inspection: Array(13).fill(PASSED_ITEM)}],
     [
       'an unknown inspection result',
       {inspection: [PASSED_ITEM, {...PASSED_ITEM, result: 'skipped'}]},
