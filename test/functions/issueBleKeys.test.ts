@@ -23,6 +23,16 @@ function fetchKeys() {
   return technician.callFunction('issueBleKeys', {depotId});
 }
 
+/** Revocation times have a resolution of 1 s, so this repeats until one follows the sign-in. */
+async function revokeSession() {
+  const {authTime} = await technician.auth.currentUser.getIdTokenResult();
+  let account;
+  do {
+    await admin.auth.revokeRefreshTokens(technician.id);
+    account = await admin.auth.getUser(technician.id);
+  } while (Date.parse(account.tokensValidAfterTime) <= Date.parse(authTime));
+}
+
 beforeEach(async () => {
   technician = await createSignedInClient('technician');
   depotId = await storeDepot();
@@ -64,10 +74,14 @@ describe('issueBleKeys', () => {
   });
 
   it.each([
-    ['revoked', () => revokeOperatorAccess(admin, technician.email)],
-    ['disabled', () => admin.auth.updateUser(technician.id, {disabled: true})],
+    ['revoked session', revokeSession],
+    ['revoked account', () => revokeOperatorAccess(admin, technician.email)],
+    [
+      'disabled account',
+      () => admin.auth.updateUser(technician.id, {disabled: true}),
+    ],
   ])(
-    'denies the unexpired ID token of a %s account',
+    'denies the unexpired ID token of a %s',
     async (_description, removeAccess) => {
       await removeAccess();
 

@@ -2,9 +2,11 @@ import {HttpsError, type CallableRequest} from 'firebase-functions/https';
 import type {Command} from '../../../src/domain/command';
 import {parseOperatorClaims} from '../../../src/domain/documents/organizationDocuments';
 import type {OperatorClaims} from '../../../src/domain/organization';
+import {SECOND_MS} from '../../../src/domain/time';
 
 export interface Caller extends OperatorClaims {
   id: string;
+  signedInAt: number;
 }
 
 export function authenticateOperator(auth: CallableRequest['auth']): Caller {
@@ -21,7 +23,11 @@ export function authenticateOperator(auth: CallableRequest['auth']): Caller {
       `User ${auth.uid} has no operator claims`,
     );
   }
-  return {...claims, id: auth.uid};
+  return {
+    ...claims,
+    id: auth.uid,
+    signedInAt: auth.token.auth_time * SECOND_MS,
+  };
 }
 
 export function assertBranchMember(caller: Caller, branchId: string): void {

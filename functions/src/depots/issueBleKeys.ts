@@ -4,6 +4,7 @@ import {defineSecret} from 'firebase-functions/params';
 import {readString} from '../../../src/domain/documents/fields';
 import {parseOperatorClaims} from '../../../src/domain/documents/organizationDocuments';
 import {deriveBleKeys} from '../../../src/domain/lock/keyDerivation';
+import type {Caller} from '../common/access';
 import {defineCallable} from '../common/defineCallable';
 import {depotRequestSchema} from '../common/schemas';
 import {authorizeDepot, buildDepotQuery} from './depotQueries';
@@ -12,15 +13,21 @@ const masterSecret = defineSecret('BLE_MASTER_SECRET');
 
 /** An ID token outlives a revocation by up to an hour, and a key cannot be recalled. */
 async function assertCurrentAccess(
-  userId: string,
+  caller: Caller,
   branchId: string,
 ): Promise<void> {
-  const {disabled, customClaims = {}} = await getAuth().getUser(userId);
+  const {
+    disabled,
+    customClaims = {},
+    tokensValidAfterTime = 0,
+  } = await getAuth().getUser(caller.id);
+  const isRevoked =
+    caller.signedInAt < new Date(tokensValidAfterTime).getTime();
   const claims = parseOperatorClaims(customClaims);
-  if (disabled || !claims?.branchIds.includes(branchId)) {
+  if (disabled || isRevoked || !claims?.branchIds.includes(branchId)) {
     throw new HttpsError(
       'permission-denied',
-      `User ${userId} no longer has access to branch ${branchId}`,
+      `User ${caller.id} no longer has access to branch ${branchId}`,
     );
   }
 }
@@ -29,7 +36,7 @@ export const issueBleKeys = defineCallable<'issueBleKeys'>(
   depotRequestSchema,
   async ({depotId}, caller) => {
     const scope = await authorizeDepot(caller, depotId);
-    await assertCurrentAccess(caller.id, scope.branchId);
+    await assertCurrentAccess(caller, scope.branchId);
     const {docs} = await buildDepotQuery('vehicles', scope)
       .select('bleKeyRef')
       .get();
