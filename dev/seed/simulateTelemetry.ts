@@ -15,7 +15,8 @@ const REPORTS_PER_QUEUE = 6;
 
 interface Tracker {
   vehicle: Vehicle;
-  destination: LatLng;
+  /** Null before the first report and after an arrival. */
+  destination: LatLng | null;
 }
 
 async function fetchTrackers(firestore: Firestore): Promise<Tracker[]> {
@@ -26,7 +27,7 @@ async function fetchTrackers(firestore: Firestore): Promise<Tracker[]> {
     return vehicle?.position &&
       vehicle.stateId !== 'lost' &&
       !fixedCodes.includes(vehicle.code)
-      ? {vehicle, destination: vehicle.position}
+      ? {vehicle, destination: null}
       : [];
   });
 }
@@ -35,6 +36,12 @@ function isActive({vehicle}: Tracker): boolean {
   return (
     vehicle.rentalStatus === 'rented' || vehicle.chargeStatus === 'charging'
   );
+}
+
+function getDepotPositions(trackers: Tracker[], depotId: string): LatLng[] {
+  return trackers
+    .filter(({vehicle}) => vehicle.depotId === depotId)
+    .flatMap(({vehicle}) => vehicle.position ?? []);
 }
 
 /** Moves the first trackers of `queue` to its end, and returns them. */
@@ -64,20 +71,18 @@ async function runSimulation(
   )) {
     const batch = firestore.batch();
     for (const tracker of queues.flatMap(rotateQueue)) {
-      const {vehicle, destination} = tracker;
+      const {vehicle} = tracker;
+      const destination =
+        tracker.destination ??
+        faker.helpers.arrayElement(
+          getDepotPositions(trackers, vehicle.depotId),
+        );
       const {batteryPct, position} = advanceTelemetry(
         vehicle,
         destination,
         streetPositions,
       );
-      if (position === vehicle.position) {
-        const depotTrackers = trackers.filter(
-          other => other.vehicle.depotId === vehicle.depotId,
-        );
-        tracker.destination =
-          faker.helpers.arrayElement(depotTrackers).vehicle.position ??
-          destination;
-      }
+      tracker.destination = position === vehicle.position ? null : destination;
       tracker.vehicle = {...vehicle, batteryPct, position};
       batch.update(firestore.doc(`vehicles/${vehicle.id}`), {
         ...position,

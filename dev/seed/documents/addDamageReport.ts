@@ -1,4 +1,5 @@
 import {isSevere, type DamageReport} from '../../../src/domain/damageReport';
+import {buildReportFromCommand} from '../../../src/domain/damageTransitions';
 import {serializeDamageReport} from '../../../src/domain/documents/damageReportDocument';
 import {HOUR_MS} from '../../../src/domain/time';
 import type {ReportSpec, VehicleContext} from '../seed.types';
@@ -69,24 +70,20 @@ export function addDamageReport(
     ),
   );
   const report: DamageReport = {
-    ...scope,
-    id,
-    vehicleCode: vehicle.code,
-    vehicleType: vehicle.type,
-    reporterId,
-    area,
-    severity,
-    notes,
-    photoIds,
-    createdAt,
-    status: 'pending',
-    reviewId: null,
-    reviewerId: null,
-    reviewedAt: null,
-    rejectReason: null,
-    repairTaskId: null,
-    repairedAt: null,
-    isResolved: false,
+    ...buildReportFromCommand({
+      id,
+      kind: 'damageReport',
+      userId: reporterId,
+      createdAt,
+      target: {...scope, vehicleCode: vehicle.code},
+      payload: {
+        vehicleType: vehicle.type,
+        area,
+        severity,
+        notes,
+        photos: photoIds.map(photoId => ({id: photoId, takenAt: createdAt})),
+      },
+    }),
     ...(spec.status !== 'pending' && addReview(context, id, spec)),
   };
   data.documents.set(`damageReports/${id}`, serializeDamageReport(report));
