@@ -14,13 +14,36 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
 ];
 
-module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+const SERVER_TEST_DIRECTORIES = '<rootDir>/test/(dev|functions|rules|scripts)/';
+
+const sharedConfig = {
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.ts?(x)'],
   transform: {...preset.transform, '^.+\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 90_000,
+  // Firestore's WebChannel transport leaves 45 s timers after it is terminated.
+  forceExit: true,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      // The React Native export conditions select uuid's ES module build.
+      moduleNameMapper: {'^uuid$': require.resolve('uuid')},
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.ts'],
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: [SERVER_TEST_DIRECTORIES],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'server',
+      testMatch: [`${SERVER_TEST_DIRECTORIES}**/*.test.ts`],
+    },
   ],
 };

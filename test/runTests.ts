@@ -2,8 +2,10 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {runWithEmulators} from '../dev/emulators/runWithEmulators';
 import {runScript} from '../scripts/runScript';
+import {prepareEmulators} from './support/prepareEmulators';
 
-async function runJest() {
+async function runJest(basePort: number) {
+  await prepareEmulators(basePort);
   const jestProcess = spawn(
     process.execPath,
     [require.resolve('jest/bin/jest'), ...process.argv.slice(2)],

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {getSimulatedKeyRef} from '../../dev/bluetooth/simulatedKeyRef';
 import type {DamageReport} from '../../src/domain/damageReport';
 import type {Operator} from '../../src/domain/organization';
 import type {Task} from '../../src/domain/task';
@@ -21,6 +22,7 @@ export function buildOperator(overrides: Partial<Operator> = {}): Operator {
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   const id = overrides.id ?? randomUUID();
+  const bleId = overrides.bleId ?? `FW${id.slice(-8).toUpperCase()}`;
   return {
     id,
     branchId: 'branch-1',
@@ -35,8 +37,8 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     rentalStatus: 'available',
     position: DEPOT_CENTER,
     lastSeenAt: BASE_TIME_MS,
-    bleId: `FW${id.slice(-8)}`,
-    bleKeyRef: `key-${id}`,
+    bleId,
+    bleKeyRef: getSimulatedKeyRef(bleId),
     updatedAt: BASE_TIME_MS,
     ...overrides,
   };

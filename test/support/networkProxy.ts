@@ -1,0 +1,122 @@
+import {once} from 'node:events';
+import {
+  createServer,
+  request as sendRequest,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
+import {
+  EMULATOR_HOST,
+  EMULATOR_PROJECT_ID,
+  type EmulatorPorts,
+} from '../../dev/emulators/emulatorPorts';
+
+export type NetworkFault =
+  /** The connection closes before the request reaches the server. */
+  | 'reset'
+  /** Packets are dropped: no response and no error. */
+  | 'drop'
+  /** The server handles the request, and the connection closes before its response. */
+  | 'lostReply'
+  | {statusCode: number; status: string};
+
+export const UNAVAILABLE: NetworkFault = {
+  statusCode: 503,
+  status: 'UNAVAILABLE',
+};
+export const UNAUTHENTICATED: NetworkFault = {
+  statusCode: 401,
+  status: 'UNAUTHENTICATED',
+};
+
+/** Returns the fault for the request to `url`, or nothing to forward it. */
+export type FaultRule = (url: string) => NetworkFault | false | undefined;
+
+function getTargetPort(ports: EmulatorPorts, url: string): number {
+  if (/^\/(identitytoolkit|securetoken)\./.test(url)) {
+    return ports.auth;
+  }
+  return url.startsWith(`/${EMULATOR_PROJECT_ID}/`)
+    ? ports.functions
+    : ports.firestore;
+}
+
+/** One phone's network: a loopback HTTP proxy in front of the three emulators. */
+export async function startNetworkProxy(ports: EmulatorPorts) {
+  let faultRule: FaultRule | null = null;
+  const requestUrls: string[] = [];
+  const openResponses = new Map<IncomingMessage, ServerResponse>();
+
+  function forwardRequest(
+    request: IncomingMessage,
+    response: ServerResponse,
+    isReplyLost: boolean,
+  ) {
+    const {url: path, method, headers} = request;
+    const upstream = sendRequest(
+      {
+        host: EMULATOR_HOST,
+        port: getTargetPort(ports, path),
+        path,
+        method,
+        headers,
+        agent: false,
+      },
+      reply => {
+        if (isReplyLost) {
+          response.destroy();
+          return;
+        }
+        response.writeHead(reply.statusCode, reply.headers).flushHeaders();
+        reply.pipe(response);
+        openResponses.set(reply, response);
+        reply.once('close', () => openResponses.delete(reply));
+      },
+    );
+    upstream.on('error', () => response.destroy());
+    response.once('close', () => upstream.destroy());
+    request.pipe(upstream);
+  }
+
+  const server = createServer((request, response) => {
+    requestUrls.push(request.url);
+    const fault = faultRule?.(request.url);
+    if (fault === 'reset') {
+      response.destroy();
+    } else if (typeof fault === 'object') {
+      response.writeHead(fault.statusCode, {
+        'Content-Type': 'application/json',
+      });
+      response.end(
+        JSON.stringify({
+          error: {
+            code: fault.statusCode,
+            status: fault.status,
+            message: fault.status,
+          },
+        }),
+      );
+    } else if (fault !== 'drop') {
+      forwardRequest(request, response, fault === 'lostReply');
+    }
+  });
+  server.keepAliveTimeout = 0;
+  await once(server.listen(0, EMULATOR_HOST), 'listening');
+
+  return {
+    port: server.address().port,
+    requestUrls,
+    /** Applies `rule` to new requests; null forwards all of them. */
+    setFaultRule(rule: FaultRule | null) {
+      faultRule = rule;
+    },
+    resetConnections: () => server.closeAllConnections(),
+    /** Stops the responses in progress, such as listener streams, without closing them. */
+    stallConnections: () =>
+      openResponses.forEach((response, reply) => reply.unpipe(response)),
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
