@@ -11,17 +11,22 @@ export interface LockState {
 export type VehicleRefusalReason =
   'keyRejected' | 'keyExpired' | 'moving' | 'unsupportedAction';
 
+const RADIO_FAILURE_REASONS = [
+  'radioOff',
+  'radioUnsupported',
+  'permissionDenied',
+  'locationOff',
+  'scanThrottled',
+] as const;
+
 /** The phone cannot scan, so no vehicle was contacted. */
-export type RadioFailureReason =
-  | 'radioOff'
-  | 'radioUnsupported'
-  | 'permissionDenied'
-  | 'locationOff'
-  | 'scanThrottled';
+export type RadioFailureReason = (typeof RADIO_FAILURE_REASONS)[number];
 
 export type LockFailureReason =
   | RadioFailureReason
   | VehicleRefusalReason
+  /** Another command is using the radio. */
+  | 'busy'
   /** The vehicle has no `bleId` or no `bleKeyRef`. */
   | 'noLock'
   | 'noKey'
@@ -32,11 +37,11 @@ export type LockFailureReason =
   /** The vehicle executed the command without reaching the requested state. */
   | 'jammed';
 
-export type LockOutcome =
-  | {status: 'confirmed'}
-  | {status: 'failed'; reason: LockFailureReason}
-  /** The command was not sent. */
-  | {status: 'cancelled'};
+export type LockResult =
+  {status: 'confirmed'} | {status: 'failed'; reason: LockFailureReason};
+
+/** A cancelled command was not sent. */
+export type LockOutcome = LockResult | {status: 'cancelled'};
 
 export const LOCK_STEPS = ['scanning', 'connecting', 'confirming'] as const;
 export type LockStep = (typeof LOCK_STEPS)[number];
@@ -52,4 +57,11 @@ export function hasReachedState(action: LockAction, state: LockState): boolean {
     case 'ring':
       return true;
   }
+}
+
+export function isRadioFailure(result: LockResult): boolean {
+  return (
+    result.status === 'failed' &&
+    RADIO_FAILURE_REASONS.some(reason => reason === result.reason)
+  );
 }

@@ -1,9 +1,5 @@
 import {concatBytes} from '@noble/hashes/utils.js';
-import {
-  hasReachedState,
-  type LockAction,
-  type LockOutcome,
-} from './lockCommand';
+import {hasReachedState, type LockAction, type LockResult} from './lockCommand';
 import {
   ACTION_CODES,
   areMacsEqual,
@@ -49,7 +45,7 @@ export function decodeResponse(
   context: ExchangeContext,
   action: LockAction,
   frame: Uint8Array,
-): LockOutcome {
+): LockResult {
   const header = frame.subarray(0, RESPONSE_HEADER_BYTE_COUNT);
   const mac = frame.subarray(RESPONSE_HEADER_BYTE_COUNT);
   const [statusCode, lockedFlag, batteryBayFlag] = header;

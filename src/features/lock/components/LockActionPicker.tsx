@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {LockAction} from '../../../domain/lock/lockCommand';
+import {
+  getVehicleTypeSpec,
+  type VehicleType,
+} from '../../../domain/vehicleTypes';
+import {Button, ButtonRow} from '../../../shared/components';
+import {LOCK_ACTION_ICONS} from '../../../shared/icons';
+import {SPACING} from '../../../theme';
+import {LockActionTile} from './LockActionTile';
+
+interface LockActionPickerProps {
+  vehicleType: VehicleType;
+  onSelect(action: LockAction): void;
+}
+
+export function LockActionPicker({
+  vehicleType,
+  onSelect,
+}: LockActionPickerProps) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.picker}>
+      <ButtonRow>
+        <LockActionTile
+          action="lock"
+          variant="tonal"
+          onPress={() => onSelect('lock')}
+        />
+        <LockActionTile
+          action="unlock"
+          variant="primary"
+          onPress={() => onSelect('unlock')}
+        />
+      </ButtonRow>
+      {getVehicleTypeSpec(vehicleType).hasSwappableBattery && (
+        <Button
+          label={t('lock.actions.open_battery.label')}
+          icon={LOCK_ACTION_ICONS.open_battery}
+          variant="secondary"
+          onPress={() => onSelect('open_battery')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {gap: SPACING.sm},
+});

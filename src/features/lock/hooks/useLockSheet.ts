@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import type {LockAction} from '../../../domain/lock/lockCommand';
+import type {Vehicle} from '../../../domain/vehicle';
+import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {selectIsOffline} from '../../../store/connection/connection.slice';
+import {useAppSelector} from '../../../store/hooks';
+import {useLockCommand} from './useLockCommand';
+
+export function useLockSheet(vehicle: Vehicle) {
+  const {haptics} = useDependencies();
+  const isOffline = useAppSelector(selectIsOffline);
+  const {progress, runCommand} = useLockCommand(vehicle.id);
+  const [actionToConfirm, setActionToConfirm] = useState<LockAction | null>(
+    null,
+  );
+
+  async function runAction(action: LockAction) {
+    setActionToConfirm(null);
+    const result = await runCommand(action);
+    if (result) {
+      haptics.playFeedback(result.status === 'confirmed' ? 'success' : 'error');
+    }
+  }
+
+  function requestAction(action: LockAction) {
+    if (vehicle.rentalStatus === 'rented') {
+      haptics.playFeedback('warning');
+      setActionToConfirm(action);
+    } else {
+      runAction(action);
+    }
+  }
+
+  return {
+    isOffline,
+    progress,
+    actionToConfirm,
+    requestAction,
+    confirmAction() {
+      if (actionToConfirm) {
+        runAction(actionToConfirm);
+      }
+    },
+  };
+}
