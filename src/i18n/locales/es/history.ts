@@ -1,3 +1,5 @@
 import type {Translation} from '../en';
 
-export const history: Translation['history'] = {};
+export const history: Translation['history'] = {
+  title: 'Historial',
+};

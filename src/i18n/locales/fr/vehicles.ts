@@ -1,3 +1,36 @@
 import type {Translation} from '../en';
 
-export const vehicles: Translation['vehicles'] = {};
+export const vehicles: Translation['vehicles'] = {
+  seen: 'vu {{age}}',
+  noPosition: 'Aucune position. Ce véhicule n’est pas sur la carte.',
+  stalePosition: 'Position datant de {{duration}}. Il a pu être déplacé.',
+  undatedPosition: 'Position sans date. Il a pu être déplacé.',
+  battery: 'Batterie',
+  noBatteryReading: 'Inconnue',
+  charge: 'Charge',
+  rental: 'Location',
+  unrepairedDamage_one: '{{count, number}} dommage non réparé',
+  unrepairedDamage_other: '{{count, number}} dommages non réparés',
+  openTasks_one: '{{count, number}} tâche ouverte',
+  openTasks_other: '{{count, number}} tâches ouvertes',
+  setState: 'Changer l’état',
+  openProfile: 'Ouvrir la fiche',
+  navigate: 'Itinéraire',
+  mapsUnavailable:
+    'Aucune app de cartes n’a pu s’ouvrir. Installez-en une et réessayez.',
+  tabs: {
+    state: 'État',
+    tasks: 'Tâches',
+    damage: 'Dommages',
+  },
+  stateSet: '{{code}} passe à «\u00A0{{state}}\u00A0»',
+  stateRestored: '{{code}} revient à «\u00A0{{state}}\u00A0»',
+  undoSuperseded: 'Non annulé\u00A0: {{code}} a un état plus récent.',
+  stateSetByOther: '{{name}} a passé {{code}} à «\u00A0{{state}}\u00A0»',
+  vehicle: 'Véhicule',
+  notFound: {
+    title: 'Véhicule absent de ce dépôt',
+    message: 'Il a été transféré dans un autre dépôt ou retiré de la flotte.',
+    goBack: 'Revenir',
+  },
+};

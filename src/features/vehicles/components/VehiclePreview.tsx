@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Button} from '../../../shared/components';
+import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
+import type {VehicleProfileTab} from '../../../shared/navigation.types';
+import {useServerTime} from '../../../store/useServerTime';
+import {createStyles, SPACING} from '../../../theme';
+import {useVehicle} from '../hooks/useVehicle';
+import {DamageWarning} from './DamageWarning';
+import {LikelyStates} from './LikelyStates';
+import {PositionWarning} from './PositionWarning';
+import {PreviewHeader} from './PreviewHeader';
+import {TelemetryTiles} from './TelemetryTiles';
+import {VehicleActions} from './VehicleActions';
+import {VehicleNotFound} from './VehicleNotFound';
+
+interface VehiclePreviewProps {
+  vehicleId: string;
+  /** Must close the enclosing sheet, which would cover the screen that opens next. */
+  onClose(): void;
+}
+
+/** The content of a `Sheet` with `isScrollable={false}`: only the details scroll. */
+export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const nowMs = useServerTime();
+  const vehicle = useVehicle(vehicleId);
+
+  function openProfile(tab: VehicleProfileTab) {
+    onClose();
+    navigation.navigate('VehicleProfile', {vehicleId, tab});
+  }
+
+  if (!vehicle) {
+    return <VehicleNotFound onGoBack={onClose} />;
+  }
+  return (
+    <View key={vehicleId} style={styles.preview}>
+      <PreviewHeader vehicle={vehicle} nowMs={nowMs} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.details}
+      >
+        <TelemetryTiles vehicle={vehicle} />
+        <PositionWarning vehicle={vehicle} nowMs={nowMs} />
+        <DamageWarning
+          vehicleId={vehicleId}
+          onPress={() => openProfile('VehicleDamage')}
+        />
+      </ScrollView>
+      <View style={styles.footer}>
+        <LikelyStates vehicle={vehicle} />
+        <VehicleActions vehicleId={vehicleId} />
+        <Button
+          label={t('vehicles.openProfile')}
+          onPress={() => openProfile('VehicleState')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  preview: {flexShrink: 1},
+  details: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
