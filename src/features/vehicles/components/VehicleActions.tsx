@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../theme';
+import {LockButton} from '../../lock/components/LockButton';
 import {NavigateButton} from './NavigateButton';
 
 interface VehicleActionsProps {
   vehicleId: string;
   /** A third, icon-only button. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function VehicleActions({vehicleId, children}: VehicleActionsProps) {
@@ -16,6 +17,11 @@ export function VehicleActions({vehicleId, children}: VehicleActionsProps) {
         vehicleId={vehicleId}
         size="compact"
         style={styles.navigateButton}
+      />
+      <LockButton
+        vehicleId={vehicleId}
+        size="compact"
+        style={styles.lockButton}
       />
       {children}
     </View>

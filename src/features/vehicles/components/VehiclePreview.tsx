@@ -5,6 +5,7 @@ import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import type {VehicleProfileTab} from '../../../shared/navigation.types';
 import {useServerTime} from '../../../store/useServerTime';
 import {createStyles, SPACING} from '../../../theme';
+import {RingButton} from '../../lock/components/RingButton';
 import {useVehicle} from '../hooks/useVehicle';
 import {DamageWarning} from './DamageWarning';
 import {LikelyStates} from './LikelyStates';
@@ -52,7 +53,9 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
       </ScrollView>
       <View style={styles.footer}>
         <LikelyStates vehicle={vehicle} />
-        <VehicleActions vehicleId={vehicleId} />
+        <VehicleActions vehicleId={vehicleId}>
+          <RingButton vehicleId={vehicleId} isIconOnly />
+        </VehicleActions>
         <Button
           label={t('vehicles.openProfile')}
           onPress={() => openProfile('VehicleState')}
