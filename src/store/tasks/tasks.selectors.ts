@@ -24,6 +24,10 @@ const applyTaskUpdate = weakMapMemoize(
   (task: Task, command: TaskUpdateCommand): Task => ({
     ...task,
     ...getTaskChanges(task, command),
+    // `updatedAt` of a cancelled task is displayed as its cancellation time.
+    ...(command.payload.action.type === 'cancel' && {
+      updatedAt: command.createdAt,
+    }),
   }),
 );
 
@@ -72,6 +76,18 @@ export function selectVehicleOpenTasks(
   vehicleId: string,
 ): Task[] {
   return selectOpenTasksByVehicleId(state).get(vehicleId) ?? NO_TASKS;
+}
+
+const selectTasksByVehicleId = createSelector([selectTasksById], tasksById =>
+  groupByVehicleId(Object.values(tasksById)),
+);
+
+/** The vehicle's open tasks, and those that the user closed and that are still overlaid. */
+export function selectVehicleTasks(
+  state: RootState,
+  vehicleId: string,
+): Task[] {
+  return selectTasksByVehicleId(state).get(vehicleId) ?? NO_TASKS;
 }
 
 export function selectTask(state: RootState, taskId: string): Task | undefined {

@@ -1,3 +1,142 @@
 import type {Translation} from '../en';
 
-export const tasks: Translation['tasks'] = {};
+export const tasks: Translation['tasks'] = {
+  list: {
+    title: 'Tareas abiertas',
+    subtitleByDistance: '{{taskCount, number}} en {{depot}} · por cercanía',
+    subtitleByUrgency: '{{taskCount, number}} en {{depot}} · por urgencia',
+    radar: 'Radar',
+    all: 'Todas',
+    mine: 'Mías',
+    anyCategory: 'Todo tipo',
+    categoryFilter: 'Filtrar por categoría',
+    emptyTitle: 'No hay tareas abiertas.',
+    emptyMessage:
+      'Todo hecho. Para añadir una tarea, abre el perfil de un vehículo.',
+    emptyOfflineMessage:
+      'Las tareas nuevas de esta base aparecerán aquí en cuanto vuelvas a tener conexión.',
+    openMap: 'Abrir el mapa',
+    noMatchTitle: 'Ninguna tarea coincide',
+    noMatchMessage_one: 'Tus filtros ocultan {{count, number}} tarea abierta.',
+    noMatchMessage_other:
+      'Tus filtros ocultan {{count, number}} tareas abiertas.',
+    clearFilters: 'Ver todas las tareas',
+    notLoadedTitle: 'Las tareas aún no están en este teléfono',
+  },
+  location: {
+    denied: 'Permite la ubicación para ver primero las tareas más cercanas.',
+    deniedAction: 'Permitir',
+    servicesOff:
+      'Activa la ubicación para ver primero las tareas más cercanas.',
+    servicesOffAction: 'Activar',
+  },
+  row: {
+    yours: 'tuya',
+    unassigned: 'sin asignar',
+    noPosition: 'Sin posición',
+    due: 'Límite: {{time}}',
+    overdue: '{{duration}} de retraso',
+    moreTasks_one: '+{{count, number}}\u00A0tarea',
+    moreTasks_other: '+{{count, number}}\u00A0tareas',
+  },
+  field: {
+    category: 'Categoría',
+    priority: 'Prioridad',
+    due: 'Fecha límite',
+    assignee: 'Responsable',
+    note: 'Nota',
+    created: 'Creada',
+    completionNote: 'Nota de cierre',
+    photo: 'Foto',
+    inspection: 'Resultado de la inspección',
+  },
+  form: {
+    title: 'Nueva tarea',
+    submit: 'Crear tarea',
+    categoryRequired: 'Elige una categoría.',
+    noDueTime: 'Ninguna',
+    dueIn: 'En {{duration}}',
+    pickTime: 'Elegir hora',
+    dueInPast: 'Esa hora ya ha pasado. Elige una posterior.',
+    anyone: 'Cualquiera de la base',
+    notePlaceholder: '¿Qué debe saber la siguiente persona?',
+    duplicate: '{{code}} ya tiene una tarea abierta: {{category}}.',
+    viewDuplicate: 'Ver',
+  },
+  vehicle: {
+    openTitle: 'Abiertas',
+    closedTitle: 'Cerradas',
+    earlierTasks: 'Tareas anteriores',
+    showMore: 'Ver tareas anteriores',
+    emptyTitle: 'Aún no hay tareas',
+    emptyMessage:
+      'Añade una tarea cuando este vehículo necesite algo. La verá toda la base.',
+  },
+  detail: {
+    title: 'Tarea',
+    notFoundTitle: 'Tarea no encontrada',
+    notFoundMessage:
+      'Se eliminó o pertenece a una sede a la que no tienes acceso.',
+    unavailableTitle: 'Esta tarea no está en este teléfono',
+    assignedToOther:
+      'Asignada a {{name}}. Solo esa persona puede iniciarla o completarla.',
+    startedByOther:
+      '{{name}} está trabajando en esta tarea. Solo esa persona puede completarla.',
+    otherDepot:
+      'Esta tarea es de {{depot}}. Cambia de base para trabajar en ella.',
+    switchDepot: 'Cambiar',
+    released: 'Liberada: {{reason}}',
+    vehicleMissing: 'El vehículo no está en esta base',
+    damageReport: 'Parte de daños vinculado',
+    completionPlaceholder: 'Opcional. ¿Qué hiciste o encontraste?',
+  },
+  action: {
+    start: 'Iniciar',
+    complete: 'Completar',
+    startSwap: 'Iniciar cambio',
+    continueSwap: 'Seguir cambio',
+    startInspection: 'Iniciar inspección',
+    continueInspection: 'Seguir inspección',
+    release: 'Liberar',
+    assign: 'Asignar',
+    reassign: 'Reasignar',
+    cancel: 'Cancelar tarea',
+  },
+  release: {
+    title: '¿Por qué la liberas?',
+    subtitle: 'Vuelve a la base y la siguiente persona verá el motivo.',
+    not_found: 'El vehículo no está donde indica el mapa',
+    no_access: 'Está tras una verja o en terreno privado',
+    needs_parts: 'No llevas lo necesario para el trabajo',
+  },
+  assign: {
+    title: 'Asignar a',
+    workload_one: '{{role}} · {{count, number}} tarea abierta',
+    workload_other: '{{role}} · {{count, number}} tareas abiertas',
+  },
+  cancel: {
+    title: '¿Cancelar esta tarea?',
+    message: 'Desaparece de todas las listas y no se puede reabrir.',
+    confirm: 'Sí, cancelarla',
+    keep: 'Conservar la tarea',
+  },
+  toast: {
+    created: 'Tarea creada para {{code}}.',
+    completed: 'Tarea completada: {{category}}.',
+    released: 'Tarea liberada: {{reason}}.',
+    assigned: 'Asignada a {{name}}.',
+    unassigned: 'Cualquiera de la base puede hacer esta tarea.',
+    cancelled: 'Tarea cancelada.',
+    setState: 'Poner {{state}}',
+    stateWithheld: 'No pasa a {{state}}: {{reason}}.',
+    noteTooLong:
+      'No se completó: la nota de cierre de la tarea es demasiado larga.',
+  },
+  blocker: {
+    currentState: 'el vehículo figura como {{state}}',
+    rented: 'el vehículo está alquilado',
+    severeDamage: 'hay daños graves sin reparar',
+    unreviewedDamage: 'hay un parte de daños sin revisar',
+    openTask: 'hay otra tarea abierta ({{category}})',
+  },
+};

@@ -1,3 +1,142 @@
 import type {Translation} from '../en';
 
-export const tasks: Translation['tasks'] = {};
+export const tasks: Translation['tasks'] = {
+  list: {
+    title: 'Tâches ouvertes',
+    subtitleByDistance: '{{taskCount, number}} à {{depot}} · par distance',
+    subtitleByUrgency: '{{taskCount, number}} à {{depot}} · par urgence',
+    radar: 'Radar',
+    all: 'Toutes',
+    mine: 'À moi',
+    anyCategory: 'Tout type',
+    categoryFilter: 'Filtrer par catégorie',
+    emptyTitle: 'Aucune tâche ouverte.',
+    emptyMessage:
+      'Tout est fait. Pour ajouter une tâche, ouvrez la fiche d’un véhicule.',
+    emptyOfflineMessage:
+      'Les nouvelles tâches de ce dépôt s’afficheront ici dès le retour du réseau.',
+    openMap: 'Ouvrir la carte',
+    noMatchTitle: 'Aucun résultat',
+    noMatchMessage_one: 'Vos filtres masquent {{count, number}} tâche ouverte.',
+    noMatchMessage_other:
+      'Vos filtres masquent {{count, number}} tâches ouvertes.',
+    clearFilters: 'Voir toutes les tâches',
+    notLoadedTitle: 'Les tâches ne sont pas encore sur ce téléphone',
+  },
+  location: {
+    denied: 'Autorisez la localisation pour trier par distance.',
+    deniedAction: 'Autoriser',
+    servicesOff: 'Activez la localisation pour trier par distance.',
+    servicesOffAction: 'Activer',
+  },
+  row: {
+    yours: 'à vous',
+    unassigned: 'non attribuée',
+    noPosition: 'Sans position',
+    due: 'Pour {{time}}',
+    overdue: '{{duration}} de retard',
+    moreTasks_one: '+{{count, number}}\u00A0tâche',
+    moreTasks_other: '+{{count, number}}\u00A0tâches',
+  },
+  field: {
+    category: 'Catégorie',
+    priority: 'Priorité',
+    due: 'Échéance',
+    assignee: 'Responsable',
+    note: 'Note',
+    created: 'Créée',
+    completionNote: 'Note de clôture',
+    photo: 'Photo',
+    inspection: 'Résultat de l’inspection',
+  },
+  form: {
+    title: 'Nouvelle tâche',
+    submit: 'Créer la tâche',
+    categoryRequired: 'Choisissez une catégorie.',
+    noDueTime: 'Aucune',
+    dueIn: 'Dans {{duration}}',
+    pickTime: 'Choisir',
+    dueInPast: 'Cette heure est passée. Choisissez-en une autre.',
+    anyone: 'Toute l’équipe du dépôt',
+    notePlaceholder: 'Que doit savoir la personne suivante\u00A0?',
+    duplicate: '{{code}} a déjà une tâche ouverte\u00A0: {{category}}.',
+    viewDuplicate: 'Voir',
+  },
+  vehicle: {
+    openTitle: 'Ouvertes',
+    closedTitle: 'Clôturées',
+    earlierTasks: 'Tâches précédentes',
+    showMore: 'Voir les tâches précédentes',
+    emptyTitle: 'Aucune tâche',
+    emptyMessage:
+      'Ajoutez une tâche quand ce véhicule en a besoin. Tout le dépôt la verra.',
+  },
+  detail: {
+    title: 'Tâche',
+    notFoundTitle: 'Tâche introuvable',
+    notFoundMessage:
+      'Elle a été supprimée ou appartient à une agence à laquelle vous n’avez pas accès.',
+    unavailableTitle: 'Cette tâche n’est pas sur ce téléphone',
+    assignedToOther:
+      'Attribuée à {{name}}. Seule cette personne peut la démarrer ou la terminer.',
+    startedByOther:
+      '{{name}} s’en occupe. Seule cette personne peut la terminer.',
+    otherDepot:
+      'Cette tâche est à {{depot}}. Changez de dépôt pour la traiter.',
+    switchDepot: 'Changer',
+    released: 'Libérée\u00A0: {{reason}}',
+    vehicleMissing: 'Le véhicule n’est pas dans ce dépôt',
+    damageReport: 'Signalement de dégât lié',
+    completionPlaceholder: 'Facultatif. Qu’avez-vous fait ou constaté\u00A0?',
+  },
+  action: {
+    start: 'Démarrer',
+    complete: 'Terminer',
+    startSwap: 'Lancer l’échange',
+    continueSwap: 'Reprendre l’échange',
+    startInspection: 'Lancer l’inspection',
+    continueInspection: 'Reprendre l’inspection',
+    release: 'Libérer',
+    assign: 'Attribuer',
+    reassign: 'Réattribuer',
+    cancel: 'Annuler la tâche',
+  },
+  release: {
+    title: 'Pourquoi la libérer\u00A0?',
+    subtitle: 'Elle revient au dépôt et la personne suivante verra le motif.',
+    not_found: 'Le véhicule n’est pas à l’endroit indiqué',
+    no_access: 'Il est derrière un portail ou sur un terrain privé',
+    needs_parts: 'Il vous manque le nécessaire',
+  },
+  assign: {
+    title: 'Attribuer à',
+    workload_one: '{{role}} · {{count, number}} tâche ouverte',
+    workload_other: '{{role}} · {{count, number}} tâches ouvertes',
+  },
+  cancel: {
+    title: 'Annuler cette tâche\u00A0?',
+    message:
+      'Elle disparaît de toutes les listes et ne peut pas être rouverte.',
+    confirm: 'Oui, l’annuler',
+    keep: 'Garder la tâche',
+  },
+  toast: {
+    created: 'Tâche créée pour {{code}}.',
+    completed: 'Tâche terminée\u00A0: {{category}}.',
+    released: 'Tâche libérée\u00A0: {{reason}}.',
+    assigned: 'Attribuée à {{name}}.',
+    unassigned: 'Toute l’équipe peut prendre cette tâche.',
+    cancelled: 'Tâche annulée.',
+    setState: 'Mettre {{state}}',
+    stateWithheld: 'Le véhicule ne passe pas à {{state}}\u00A0: {{reason}}.',
+    noteTooLong:
+      'Tâche non terminée\u00A0: sa note de clôture est trop longue.',
+  },
+  blocker: {
+    currentState: 'son état est {{state}}',
+    rented: 'il est en location',
+    severeDamage: 'un dégât grave n’est pas réparé',
+    unreviewedDamage: 'un signalement de dégât attend d’être examiné',
+    openTask: 'une autre tâche est ouverte ({{category}})',
+  },
+};
