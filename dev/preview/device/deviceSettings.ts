@@ -7,8 +7,8 @@ import {
   type ObservableValue,
 } from '../../fakes/observableValue';
 
-/** Long enough to see each step of a lock command. */
-const DEFAULT_BLUETOOTH_LATENCY_MS = 500;
+/** Per link operation, so that each step of a lock command is visible. */
+const DEFAULT_BLUETOOTH_LATENCY_MS = 300;
 
 /** `stalled` reports a connected link, but no request gets a response. */
 export type NetworkMode = 'online' | 'stalled' | 'offline';
