@@ -73,7 +73,11 @@ export function createFirebaseClient(
       auth: initializeAuth(app, {
         persistence: getReactNativePersistence(storage),
       }),
-      functions: getFunctions(app),
+      // React Native's URL accepts any string, so the SDK would parse a region name as an empty domain.
+      functions: getFunctions(
+        app,
+        `https://us-central1-${settings.options.projectId}.cloudfunctions.net`,
+      ),
       liteDb: getLiteFirestore(app),
       listenerDb: getFirestore(app),
     };

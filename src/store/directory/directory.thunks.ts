@@ -90,12 +90,16 @@ export function refreshDirectory(): AppThunk<Promise<void>> {
     const result = await backend.directory.fetchDirectory(
       session.operator.branchIds,
     );
-    if (selectOnlineSession(getState()) !== session) {
-      return;
-    }
-    if (result.status === 'ok') {
+    // A removed branch fails its listeners and ends the connection, so a success outlives it.
+    if (
+      result.status === 'ok' &&
+      selectOperator(getState()) === session.operator
+    ) {
       dispatch(directoryLoaded(result.value));
-    } else {
+    } else if (
+      result.status === 'failed' &&
+      selectOnlineSession(getState()) === session
+    ) {
       dispatch(handleListenerFailure(result.reason));
     }
   };

@@ -1,8 +1,9 @@
+import {isRecord} from '../../domain/documents/fields';
 import type {AppServices} from '../../services/dependencies.types';
 
 export type JsonEntries = Record<string, unknown>;
 
-/** JSON values in key-value storage. Operations run in the order of their calls. */
+/** JSON objects in key-value storage. Operations run in the order of their calls. */
 export interface JsonStorage {
   /** Returns the entries under `prefix` by the rest of their key. A corrupt value is undefined. */
   readEntries(prefix: string): Promise<JsonEntries>;
@@ -39,7 +40,7 @@ export function createJsonStorage({
     try {
       const value = JSON.parse(json ?? '');
       markStored(key, value);
-      return value;
+      return isRecord(value) ? value : undefined;
     } catch {
       crashReporter.recordError(
         new Error(`A stored value of length ${json?.length} is not valid JSON`),

@@ -85,6 +85,8 @@ export function deleteOutboxItems(
     }
     const commandIds = items.map(item => item.command.id);
     dispatch(itemsRemoved(commandIds));
+    // An alert about these items reaches the disk before they leave it.
+    dispatch(saveUserData());
     if (
       await dispatch(
         awaitWrites([

@@ -7,6 +7,7 @@ export const OPERATOR_ENTRY_NAME = 'operator';
 export const DEVICE_SLICE_NAMES = ['preferences', 'serverClock'] as const;
 
 export const USER_SLICE_NAMES = [
+  'alerts',
   'damageDrafts',
   'directory',
   'mapFilters',

@@ -89,6 +89,7 @@ export function signOut(
     if (!userId) {
       return;
     }
+    dispatch(saveOutbox());
     dispatch(saveUserData());
     dispatch(sessionEnded(reason));
     await Promise.all([

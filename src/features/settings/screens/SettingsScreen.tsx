@@ -10,6 +10,7 @@ import {
   type Option,
 } from '../../../shared/components';
 import type {Preferences} from '../../../store/preferences/preferences.slice';
+import {BluetoothSettingsSection} from '../../lock/components/BluetoothSettingsSection';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
 import {AccountCard} from '../components/AccountCard';
 import {DepotPickerSheet} from '../components/DepotPickerSheet';
@@ -65,6 +66,7 @@ export function SettingsScreen() {
           onPress={openOutbox}
         />
       </Section>
+      <BluetoothSettingsSection />
       <Section variant="group" title={t('settings.theme.title')}>
         <OptionGrid
           accessibilityLabel={t('settings.theme.title')}
