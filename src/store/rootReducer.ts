@@ -13,6 +13,7 @@ import {mapFiltersSlice} from './map/mapFilters.slice';
 import {notificationsSlice} from './notifications/notifications.slice';
 import {outboxSlice} from './outbox/outbox.slice';
 import {permissionsSlice} from './permissions/permissions.slice';
+import {photoUrlsSlice} from './photos/photoUrls.slice';
 import {preferencesSlice} from './preferences/preferences.slice';
 import {
   depotOpened,
@@ -39,6 +40,7 @@ const reduceSlices = combineSlices(
   notificationsSlice,
   outboxSlice,
   permissionsSlice,
+  photoUrlsSlice,
   preferencesSlice,
   serverClockSlice,
   sessionSlice,

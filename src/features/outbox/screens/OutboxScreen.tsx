@@ -4,7 +4,6 @@ import {requiresUserAction} from '../../../domain/outbox';
 import {
   Button,
   CardList,
-  ConfirmDialog,
   EmptyState,
   Screen,
   ScreenHeader,
@@ -13,6 +12,7 @@ import {
 import {useServerTime} from '../../../store/useServerTime';
 import {SPACING} from '../../../theme';
 import {BlockedItemCard} from '../components/BlockedItemCard';
+import {DiscardDialog} from '../components/DiscardDialog';
 import {OfflineBanner} from '../components/OfflineBanner';
 import {QueuedItemCard} from '../components/QueuedItemCard';
 import {useOutbox, type OutboxRow} from '../hooks/useOutbox';
@@ -87,14 +87,8 @@ export function OutboxScreen() {
           message={t('outbox.emptyMessage')}
         />
       )}
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={outbox.isConfirmingDiscard}
-        isDestructive
-        icon="trash-outline"
-        title={t('outbox.discardTitle')}
-        message={t('outbox.discardMessage')}
-        confirmLabel={t('outbox.discardConfirm')}
-        cancelLabel={t('outbox.keep')}
         onConfirm={outbox.confirmDiscard}
         onCancel={outbox.cancelDiscard}
       />

@@ -1,4 +1,4 @@
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {
   createStyles,
@@ -9,15 +9,24 @@ import {
   TYPOGRAPHY,
   useTheme,
 } from '../../../theme';
+import {useFormat} from '../../hooks/useFormat';
 import {AppText} from './AppText';
+import {useControlVariant} from './controlVariants';
 import {Icon} from './Icon';
 import type {Option} from './OptionGrid';
 
+export interface SelectOption<Value extends string> extends Option<Value> {
+  count?: number;
+}
+
 interface SelectFieldProps<Value extends string> {
   accessibilityLabel: string;
-  options: Option<Value>[];
+  options: SelectOption<Value>[];
   value: Value;
   onChange(value: Value): void;
+  variant?: 'field' | 'chip';
+  /** Uses the colours of a selected chip. */
+  isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,16 +35,27 @@ export function SelectField<Value extends string>({
   options,
   value,
   onChange,
+  variant = 'field',
+  isHighlighted,
   style,
 }: SelectFieldProps<Value>) {
   const {colors} = useTheme();
   const styles = useStyles();
-  const selectedIcon = options.find(option => option.value === value)?.icon;
+  const {formatNumber} = useFormat();
+  const {containerStyle, contentColor} = useControlVariant(
+    isHighlighted ? 'primary' : 'secondary',
+  );
+  const isChip = variant === 'chip';
+  const selectedIcon = isChip
+    ? undefined
+    : options.find(option => option.value === value)?.icon;
 
   const renderLeftIcon = () =>
     selectedIcon ? <Icon name={selectedIcon} color="textSecondary" /> : null;
-  const renderRightIcon = () => <Icon name="chevron-down" size={18} />;
-  const renderOption = (option: Option<Value>, isSelected?: boolean) => (
+  const renderRightIcon = () => (
+    <Icon name="chevron-down" size={isChip ? 16 : 18} color={contentColor} />
+  );
+  const renderOption = (option: SelectOption<Value>, isSelected?: boolean) => (
     <View style={styles.option}>
       {option.icon && <Icon name={option.icon} color="primary" />}
       <AppText
@@ -45,47 +65,55 @@ export function SelectField<Value extends string>({
         {option.label}
       </AppText>
       {isSelected && <Icon name="checkmark" color="primary" />}
+      {option.count !== undefined && (
+        <AppText variant="captionStrong" color="textSecondary">
+          {formatNumber(option.count)}
+        </AppText>
+      )}
     </View>
   );
 
   return (
-    <Dropdown
-      // The anchored mode is displaced by the status bar under Android's edge-to-edge layout.
-      mode="modal"
-      accessibilityLabel={accessibilityLabel}
-      itemAccessibilityLabelField="label"
-      data={options}
-      labelField="label"
-      valueField="value"
-      value={value}
-      autoScroll={false}
-      onChange={(option: Option<Value>) => onChange(option.value)}
-      renderItem={renderOption}
-      renderLeftIcon={renderLeftIcon}
-      renderRightIcon={renderRightIcon}
-      activeColor={colors.primaryTint}
-      backgroundColor={colors.backdrop}
-      containerStyle={styles.list}
-      selectedTextProps={{
-        numberOfLines: 1,
-        maxFontSizeMultiplier: MAX_FONT_SCALE,
-      }}
-      selectedTextStyle={[styles.value, selectedIcon && styles.valueAfterIcon]}
-      style={[styles.field, style]}
-    />
+    <View style={style}>
+      <View
+        style={[StyleSheet.absoluteFill, styles[variant], containerStyle]}
+      />
+      <Dropdown
+        // The anchored mode is displaced by the status bar under Android's edge-to-edge layout.
+        mode="modal"
+        accessibilityLabel={accessibilityLabel}
+        itemAccessibilityLabelField="label"
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={value}
+        autoScroll={false}
+        onChange={(option: Option<Value>) => onChange(option.value)}
+        renderItem={renderOption}
+        renderLeftIcon={renderLeftIcon}
+        renderRightIcon={renderRightIcon}
+        activeColor={colors.primaryTint}
+        backgroundColor={colors.backdrop}
+        containerStyle={styles.list}
+        selectedTextProps={{
+          numberOfLines: 1,
+          maxFontSizeMultiplier: MAX_FONT_SCALE,
+        }}
+        selectedTextStyle={[
+          TYPOGRAPHY[isChip ? 'captionStrong' : 'body'],
+          {color: colors[contentColor]},
+          selectedIcon && styles.valueAfterIcon,
+        ]}
+        style={styles.touchTarget}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  field: {
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  value: {...TYPOGRAPHY.body, color: colors.text},
+  touchTarget: {height: TOUCH_TARGET_SIZE, paddingHorizontal: 14},
+  field: {borderRadius: RADIUS.button},
+  chip: {marginVertical: 5, borderRadius: RADIUS.round},
   valueAfterIcon: {marginLeft: 10},
   list: {
     width: 312,
