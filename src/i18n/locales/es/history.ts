@@ -2,4 +2,37 @@ import type {Translation} from '../en';
 
 export const history: Translation['history'] = {
   title: 'Historial',
+  stateChange: 'Pasa a {{state}}',
+  previousState: 'antes: {{state}}',
+  taskCreated: 'Nueva tarea: {{category}}',
+  taskCompleted: 'Tarea completada: {{category}}',
+  taskCancelled: 'Tarea cancelada: {{category}}',
+  damageReported: 'Daño notificado',
+  damageApproved: 'Parte de daños aprobado',
+  damageRejected: 'Parte de daños rechazado',
+  lock: {
+    ok: 'Cerrado',
+    failed: 'No se pudo cerrar',
+  },
+  unlock: {
+    ok: 'Abierto',
+    failed: 'No se pudo abrir',
+  },
+  open_battery: {
+    ok: 'Compartimento de batería abierto',
+    failed: 'El compartimento de batería no se abrió',
+  },
+  channel: {
+    bluetooth: 'por Bluetooth',
+    network: 'por la red',
+  },
+  showOlder: 'Ver anteriores',
+  end: 'No hay nada anterior.',
+  emptyTitle: 'Aún no hay historial',
+  emptyMessage:
+    'Aquí aparecerán los cambios de estado, las tareas, los daños, las aperturas y los cierres.',
+  earlierHistory: 'Historial anterior',
+  offlineTitle: 'El historial necesita conexión',
+  failedTitle: 'No se pudo cargar el historial',
+  failedMessage: 'Comprueba la cobertura y vuelve a intentarlo.',
 };
