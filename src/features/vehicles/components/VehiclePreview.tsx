@@ -6,6 +6,7 @@ import type {VehicleProfileTab} from '../../../shared/navigation.types';
 import {useServerTime} from '../../../store/useServerTime';
 import {createStyles, SPACING} from '../../../theme';
 import {RingButton} from '../../lock/components/RingButton';
+import {PreviewTaskCard} from '../../tasks/components/PreviewTaskCard';
 import {useVehicle} from '../hooks/useVehicle';
 import {DamageWarning} from './DamageWarning';
 import {LikelyStates} from './LikelyStates';
@@ -50,6 +51,7 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
           vehicleId={vehicleId}
           onPress={() => openProfile('VehicleDamage')}
         />
+        <PreviewTaskCard vehicleId={vehicleId} onNavigate={onClose} />
       </ScrollView>
       <View style={styles.footer}>
         <LikelyStates vehicle={vehicle} />

@@ -8,6 +8,7 @@ import type {
   VehicleProfileTab,
 } from '../../../shared/navigation.types';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {VehicleTasksTab} from '../../tasks/components/VehicleTasksTab';
 import {ProfileHeader} from '../components/ProfileHeader';
 import {ProfileTabBar} from '../components/ProfileTabBar';
 import {VehicleStateTab} from '../components/VehicleStateTab';
@@ -46,6 +47,9 @@ export function VehicleProfileScreen({
       >
         <Tabs.Screen name="VehicleState">
           {() => <VehicleStateTab vehicle={vehicle} />}
+        </Tabs.Screen>
+        <Tabs.Screen name="VehicleTasks">
+          {() => <VehicleTasksTab vehicleId={vehicleId} />}
         </Tabs.Screen>
       </Tabs.Navigator>
     </>
