@@ -1,9 +1,14 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {StateChangeCommand} from '../../domain/command';
 import type {Vehicle} from '../../domain/vehicle';
+import {concatVehicles} from '../../domain/vehicleGroup';
 import {createOverlaySelector} from '../outbox/outbox.selectors';
 import type {RootState} from '../store.types';
-import {getMirroredVehicle} from './fleet.slice';
+import {
+  getChunkIndex,
+  getMirroredVehicle,
+  type VehicleChunk,
+} from './fleet.slice';
 
 const selectLatestChangeByVehicleId = createSelector(
   [createOverlaySelector('stateChange')],
@@ -45,10 +50,42 @@ export function selectVehicle(
   );
 }
 
+const listMirroredVehicles = weakMapMemoize((chunk: VehicleChunk) =>
+  Object.values(chunk),
+);
+
+const listOverlaidVehicles = weakMapMemoize(
+  (chunk: VehicleChunk, changeByVehicleId: Map<string, StateChangeCommand>) =>
+    listMirroredVehicles(chunk).map(vehicle =>
+      overlayVehicle(vehicle, changeByVehicleId),
+    ),
+);
+
+const selectOverlaidChunkIndexes = createSelector(
+  [selectLatestChangeByVehicleId],
+  changeByVehicleId =>
+    new Set([...changeByVehicleId.keys()].map(getChunkIndex)),
+);
+
+/**
+ * The fleet as arrays that keep their identity until one of their vehicles
+ * changes, so that derived data can be memoized per chunk.
+ */
+export const selectVehicleChunks = createSelector(
+  [
+    (state: RootState) => state.fleet.chunks,
+    selectLatestChangeByVehicleId,
+    selectOverlaidChunkIndexes,
+  ],
+  (chunks, changeByVehicleId, overlaidChunkIndexes) =>
+    chunks.map((chunk, chunkIndex) =>
+      overlaidChunkIndexes.has(chunkIndex)
+        ? listOverlaidVehicles(chunk, changeByVehicleId)
+        : listMirroredVehicles(chunk),
+    ),
+);
+
 export const selectVehicles = createSelector(
-  [(state: RootState) => state.fleet.chunks, selectLatestChangeByVehicleId],
-  (chunks, changeByVehicleId) =>
-    chunks
-      .flatMap(chunk => Object.values(chunk))
-      .map(vehicle => overlayVehicle(vehicle, changeByVehicleId)),
+  [selectVehicleChunks],
+  concatVehicles,
 );

@@ -6,13 +6,13 @@ export const map: Translation['map'] = {
     clear: 'Borrar búsqueda',
     noMatchTitle: 'Ningún vehículo con este código',
     noMatchMessage:
-      'Revisa el código o usa Escanear para buscar en tus otros depósitos.',
+      'Revisa el código o usa Escanear para buscar en tus otras bases.',
   },
   vehicle: {
     battery: 'batería {{percent}}',
     batteryUnknown: 'batería desconocida',
     noPosition: 'Sin posición',
-    removed: 'Ya no está en este depósito',
+    removed: 'Ya no está en esta base',
   },
   vehicleCount_one: '{{count, number}} vehículo',
   vehicleCount_other: '{{count, number}} vehículos',
@@ -58,10 +58,10 @@ export const map: Translation['map'] = {
     stackTitle: '{{value, number}} vehículos aquí',
     scope: {
       inView: 'A la vista',
-      depot: 'Todo el depósito',
+      depot: 'Toda la base',
     },
     emptyTitle: 'No hay vehículos aquí',
-    emptyMessage: 'Mueve el mapa o muestra todo el depósito.',
+    emptyMessage: 'Mueve el mapa o muestra toda la base.',
     select: 'Seleccionar',
     selectAll: 'Seleccionar todo',
     selectFirst: 'Los primeros {{value, number}}',
@@ -77,21 +77,21 @@ export const map: Translation['map'] = {
   status: {
     loading: 'Cargando vehículos…',
     notLoaded: {
-      title: 'Este depósito aún no está en tu teléfono',
+      title: 'Esta base aún no está en tu teléfono',
       message: 'Sus vehículos se cargarán en cuanto vuelvas a tener conexión.',
     },
     empty: {
-      title: 'No hay vehículos en este depósito',
+      title: 'No hay vehículos en esta base',
       message: 'Los vehículos aparecerán aquí en cuanto tu operador los añada.',
     },
     noMatch: {
       title: 'Ningún vehículo coincide',
-      message: 'Tus filtros ocultan todos los vehículos de este depósito.',
+      message: 'Tus filtros ocultan todos los vehículos de esta base.',
     },
     noPositions: {
       title: 'Aún no hay posiciones',
       message:
-        'Ningún vehículo de este depósito ha enviado su posición. Búscalos en la lista o por código.',
+        'Ningún vehículo de esta base ha enviado su posición. Búscalos en la lista o por código.',
     },
     resetFilters: 'Restablecer filtros',
   },
