@@ -11,6 +11,7 @@ import {
 import {VehicleListSheet} from './VehicleListSheet';
 
 const LIST_SCOPES = ['inView', 'depot'] as const;
+type ListScope = (typeof LIST_SCOPES)[number];
 
 interface FleetListSheetProps {
   vehiclesInView: Vehicle[];
@@ -26,7 +27,7 @@ export function FleetListSheet({vehiclesInView, onClose}: FleetListSheetProps) {
   const [depotVehicles] = useState(
     () => selectMatches(store.getState()).vehicles,
   );
-  const [scope, setScope] = useState<(typeof LIST_SCOPES)[number]>(
+  const [scope, setScope] = useState<ListScope>(
     isFiltered || vehiclesInView.length === 0 ? 'depot' : 'inView',
   );
   const vehiclesByScope = {inView: vehiclesInView, depot: depotVehicles};
@@ -38,7 +39,7 @@ export function FleetListSheet({vehiclesInView, onClose}: FleetListSheetProps) {
       vehicles={vehiclesByScope[scope]}
       onClose={onClose}
     >
-      <OptionGrid
+      <OptionGrid<ListScope>
         accessibilityLabel={title}
         options={LIST_SCOPES.map(value => ({
           value,

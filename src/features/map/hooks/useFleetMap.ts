@@ -20,6 +20,7 @@ import {revealVehicle} from '../../../store/map/map.thunks';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {useClusters} from './useClusters';
 import {useMapCamera} from './useMapCamera';
+import {useRequestedVehicle} from './useRequestedVehicle';
 
 export type MapSheet =
   | {kind: 'filter'}

@@ -1,5 +1,5 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {MainTabParamList} from '../../../shared/navigation.types';
 import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
@@ -12,11 +12,12 @@ export function useRequestedVehicle(onRequest: (vehicleId: string) => void) {
   const navigation = useNavigation<MapScreenProps['navigation']>();
   const vehicleId = useRoute<MapScreenProps['route']>().params?.vehicleId;
   const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (vehicleId && isFleetLoaded) {
+    if (vehicleId && isFleetLoaded && isFocused) {
       onRequest(vehicleId);
       navigation.setParams({vehicleId: undefined});
     }
-  }, [isFleetLoaded, navigation, onRequest, vehicleId]);
+  }, [isFleetLoaded, isFocused, navigation, onRequest, vehicleId]);
 }
