@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  camera: 'Camera',
+  gallery: 'Gallery',
+  count: '{{photoCount, number}} of {{maxCount, number}}',
+  position: '{{position, number}} / {{photoCount, number}}',
+  photo: 'Photo {{position, number}}',
+  open: 'Open photo {{position, number}} of {{photoCount, number}}',
+  remove: 'Remove photo {{position, number}}',
+  saving: 'Saving photo',
+  takePhoto: 'Take photo',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  cameraDenied: 'Camera access is off. You can still use the gallery.',
+  allowCamera: 'Allow',
+  lastRental: 'Last rental',
+  rentalEnded: 'Ended {{time}}',
+  status: {
+    loading: 'Loading photos',
+    empty: 'No photo',
+    noRental: 'Not rented yet',
+    offline: 'Photos load when you are back online.',
+    failed: 'Photos could not be loaded.',
+  },
+  error: {
+    unreadable: 'A file could not be read as a photo. Choose another one.',
+    storageFull:
+      'This phone is out of storage. Free some space, then add the photo again.',
+    galleryFailed: 'The gallery could not be opened. Try again.',
+    captureFailed: 'The photo was not taken. Try again.',
+    cameraUnavailable: 'The camera is not available. Use the gallery instead.',
+  },
+};

@@ -1,0 +1,90 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  Carousel,
+  type CarouselPanGesture,
+} from 'react-native-reanimated-carousel';
+import {SPACING} from '../../../theme';
+import {useViewablePhotos} from '../hooks/useViewablePhotos';
+import {MediaBadge} from './MediaBadge';
+import {PhotoButton} from './PhotoButton';
+import {PhotoPlaceholder} from './PhotoPlaceholder';
+import {PhotoViewer} from './PhotoViewer';
+
+interface PhotoCarouselProps {
+  photoIds: string[];
+  height: number;
+  /** Omit to show one full-size photo at a time, with its position. */
+  thumbnailWidth?: number;
+}
+
+/** Leaves vertical drags to the enclosing scroll view. */
+function configurePanGesture(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-SPACING.md, SPACING.md]);
+}
+
+/** Extends through the parent's right padding of `SPACING.lg`. */
+export function PhotoCarousel({
+  photoIds,
+  height,
+  thumbnailWidth,
+}: PhotoCarouselProps) {
+  const {t} = useTranslation();
+  const width = useWindowDimensions().width - SPACING.lg;
+  const {status, sources, renewUrls, openViewer, viewerProps} =
+    useViewablePhotos(photoIds);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const isScrolling = useRef(false);
+  const photoWidth = thumbnailWidth ?? width - SPACING.lg;
+  const photoCount = sources.length;
+
+  function handleScrollEnd(index: number) {
+    isScrolling.current = false;
+    setCurrentIndex(index);
+  }
+
+  return (
+    <View>
+      {status === 'ok' ? (
+        <GestureHandlerRootView style={styles.carousel}>
+          <Carousel
+            data={sources}
+            keyExtractor={source => source.id}
+            itemSize={photoWidth + SPACING.sm}
+            overscrollEnabled={!thumbnailWidth}
+            scrollEnabled={photoCount > 1}
+            onConfigurePanGesture={configurePanGesture}
+            onScrollStart={() => (isScrolling.current = true)}
+            onSnapToItem={handleScrollEnd}
+            style={{width, height}}
+            renderItem={({item, index}) => (
+              <PhotoButton
+                uri={thumbnailWidth ? item.thumbnailUri : item.uri}
+                index={index}
+                photoCount={photoCount}
+                onPress={() => !isScrolling.current && openViewer(index)}
+                style={{width: photoWidth, height}}
+              />
+            )}
+          />
+        </GestureHandlerRootView>
+      ) : (
+        <PhotoPlaceholder status={status} height={height} onRetry={renewUrls} />
+      )}
+      {!thumbnailWidth && status === 'ok' && photoCount > 1 && (
+        <MediaBadge
+          label={t('photos.position', {position: currentIndex + 1, photoCount})}
+          style={styles.position}
+        />
+      )}
+      {viewerProps && <PhotoViewer {...viewerProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: {marginRight: -SPACING.lg},
+  position: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm},
+});

@@ -1,0 +1,7 @@
+export interface PhotoSource {
+  id: string;
+  uri: string;
+  thumbnailUri: string;
+}
+
+export type PhotoLoadStatus = 'ok' | 'loading' | 'offline' | 'failed' | 'empty';
