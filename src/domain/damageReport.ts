@@ -38,3 +38,27 @@ export type ReviewDecision =
 export function isSevere(severity: Severity | null): boolean {
   return severity === 'severe' || severity === 'critical';
 }
+
+/** 1 for minor to 4 for critical, and 0 without a severity. */
+export function getSeverityLevel(severity: Severity | null): number {
+  return severity ? SEVERITIES.indexOf(severity) + 1 : 0;
+}
+
+/** Returns `reports` with the most severe first, then the oldest. */
+export function sortReportsByUrgency(
+  reports: readonly DamageReport[],
+): DamageReport[] {
+  return [...reports].sort(
+    (first, second) =>
+      getSeverityLevel(second.severity) - getSeverityLevel(first.severity) ||
+      first.createdAt - second.createdAt,
+  );
+}
+
+/** A report that was repaired before its review is still pending. */
+export function getDisplayStatus({
+  status,
+  repairedAt,
+}: DamageReport): ReportStatus | 'repaired' {
+  return status === 'approved' && repairedAt !== null ? 'repaired' : status;
+}

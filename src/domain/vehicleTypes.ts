@@ -1,7 +1,12 @@
 import type {TaskCategory} from './task';
 
+/** A point on the type's 320×180 drawing. */
+type Hotspot = readonly [x: number, y: number];
+
 interface VehicleTypeEntry {
   areas: readonly string[];
+  /** At least 48 apart. An area without a hotspot is chosen by its chip. */
+  hotspots: Partial<Record<string, Hotspot>>;
   /** `area` is preselected in the damage report that a failed item opens. */
   checklist: readonly {id: string; area: string}[];
   hasSwappableBattery: boolean;
@@ -11,6 +16,7 @@ interface VehicleTypeEntry {
 const VEHICLE_TYPE_TABLE = {
   scooter: {
     areas: [
+      'brakes',
       'handlebar',
       'lights',
       'battery',
@@ -18,9 +24,17 @@ const VEHICLE_TYPE_TABLE = {
       'front_wheel',
       'deck',
       'rear_wheel',
-      'brakes',
       'other',
     ],
+    hotspots: {
+      handlebar: [180, 18],
+      lights: [228, 32],
+      battery: [214, 78],
+      stem: [208, 126],
+      front_wheel: [246, 156],
+      deck: [150, 146],
+      rear_wheel: [84, 152],
+    },
     checklist: [
       {id: 'brakes', area: 'brakes'},
       {id: 'throttle', area: 'handlebar'},
@@ -40,6 +54,7 @@ const VEHICLE_TYPE_TABLE = {
   },
   ebike: {
     areas: [
+      'brakes',
       'handlebar',
       'basket',
       'front_wheel',
@@ -48,10 +63,20 @@ const VEHICLE_TYPE_TABLE = {
       'frame',
       'seat',
       'rear_wheel',
-      'brakes',
       'lights',
       'other',
     ],
+    hotspots: {
+      handlebar: [196, 20],
+      basket: [248, 50],
+      front_wheel: [246, 132],
+      battery: [196, 92],
+      drivetrain: [150, 136],
+      frame: [130, 88],
+      seat: [116, 40],
+      rear_wheel: [76, 132],
+      lights: [26, 104],
+    },
     checklist: [
       {id: 'brakes', area: 'brakes'},
       {id: 'steering', area: 'handlebar'},
@@ -72,6 +97,7 @@ const VEHICLE_TYPE_TABLE = {
   },
   moped: {
     areas: [
+      'brakes',
       'front_panel',
       'mirrors',
       'lights',
@@ -82,10 +108,22 @@ const VEHICLE_TYPE_TABLE = {
       'rear_wheel',
       'side_panels',
       'handlebar',
-      'brakes',
       'battery',
       'other',
     ],
+    hotspots: {
+      front_panel: [228, 92],
+      mirrors: [212, 2],
+      lights: [242, 44],
+      front_wheel: [248, 146],
+      footboard: [180, 134],
+      seat: [128, 72],
+      top_case: [50, 54],
+      rear_wheel: [86, 150],
+      side_panels: [62, 106],
+      handlebar: [184, 42],
+      battery: [130, 120],
+    },
     checklist: [
       {id: 'brakes', area: 'brakes'},
       {id: 'throttle', area: 'handlebar'},
@@ -119,6 +157,18 @@ const VEHICLE_TYPE_TABLE = {
       'lights',
       'other',
     ],
+    hotspots: {
+      front: [294, 90],
+      left_side: [132, 30],
+      right_side: [132, 150],
+      rear: [22, 90],
+      glass: [206, 90],
+      roof: [92, 90],
+      interior: [148, 90],
+      wheels: [244, 156],
+      mirrors: [204, 14],
+      lights: [284, 42],
+    },
     checklist: [
       {id: 'front', area: 'front'},
       {id: 'left_side', area: 'left_side'},
@@ -153,6 +203,7 @@ export interface ChecklistItem {
 
 export interface VehicleTypeSpec extends VehicleTypeEntry {
   areas: readonly BodyArea[];
+  hotspots: Partial<Record<BodyArea, Hotspot>>;
   checklist: readonly ChecklistItem[];
 }
 

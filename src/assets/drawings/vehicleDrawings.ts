@@ -72,6 +72,7 @@ export const VEHICLE_DRAWINGS: Record<VehicleType, string> = {
     drawShape('M226 38H268L262 66H234Z', RUBBER),
     drawCircle(146, 132, 12, RUBBER),
     drawStroke('M146 132L156 154H168', METAL, 4),
+    drawStroke('M31 104L28 111', TAIL_LIGHT, 7),
   ]),
   moped: composeDrawing([
     drawSolidWheel(84, 144, 27),
@@ -103,4 +104,43 @@ export const VEHICLE_DRAWINGS: Record<VehicleType, string> = {
     drawSolidWheel(78, 145, 26),
     drawSolidWheel(246, 145, 26),
   ]),
+};
+
+/** Draws the left half in `elements`, and its mirror image as the right half. */
+function drawBothSides(...elements: string[]): string {
+  const half = elements.join('');
+  return `${half}<g transform="matrix(1 0 0 -1 0 180)">${half}</g>`;
+}
+
+const CAR_TOP_VIEW = composeDrawing([
+  drawBothSides(
+    drawStroke('M60 31H90M229 31H259', RUBBER, 16),
+    drawShape('M200 32L195 17Q194 12 199 13Q210 17 211 32Z', BODY),
+  ),
+  drawShape(
+    'M58 29H246Q284 29 296 52Q303 68 303 90Q303 112 296 128Q284 151 246 151H58Q28 151 22 130Q17 112 17 90Q17 68 22 50Q28 29 58 29Z',
+    BODY,
+  ),
+  drawShape(
+    'M182 56L219 44Q232 66 232 90Q232 114 219 136L182 124Q188 90 182 56Z',
+    GLASS,
+  ),
+  drawShape('M70 58L47 51Q38 90 47 129L70 122Q66 90 70 58Z', GLASS),
+  `<rect x="120" y="60" width="54" height="60" rx="8" fill="${GLASS}"/>`,
+  drawBothSides(
+    drawShape('M58 38H122V49H76Z', GLASS),
+    drawShape('M128 38H210L178 49H128Z', GLASS),
+    `<rect x="134" y="66" width="30" height="19" rx="6" fill="${METAL}"/>`,
+    drawStroke('M133 70V81', RUBBER, 8),
+    drawStroke('M78 58H112', ACCENT, 4),
+    drawStroke('M236 52Q266 54 288 68', SEAM, 2),
+    drawStroke('M274 40Q286 45 291 56', HEADLIGHT, 7),
+    drawStroke('M37 37Q28 42 26 53', TAIL_LIGHT, 6),
+  ),
+]);
+
+/** The drawings on which damage is marked. A car is seen from above, so that its sides differ. */
+export const DIAGRAM_DRAWINGS: Record<VehicleType, string> = {
+  ...VEHICLE_DRAWINGS,
+  car: CAR_TOP_VIEW,
 };

@@ -1,5 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {DamageReport} from '../../domain/damageReport';
+import {
+  sortReportsByUrgency,
+  type DamageReport,
+} from '../../domain/damageReport';
 import {
   buildReportFromCommand,
   getReviewChanges,
@@ -71,8 +74,35 @@ export function selectVehicleUnresolvedReports(
   return selectUnresolvedReportsByVehicleId(state).get(vehicleId) ?? NO_REPORTS;
 }
 
-/** The branch's reports that wait for a supervisor's review. */
+/** The branch's reports that wait for a supervisor's review, most urgent first. */
 export const selectPendingReports = createSelector(
   [selectUnresolvedReports],
-  reports => reports.filter(report => report.status === 'pending'),
+  reports =>
+    sortReportsByUrgency(reports.filter(report => report.status === 'pending')),
+);
+
+export function selectAreReportsLoaded(state: RootState): boolean {
+  return state.damage.subscribedAt !== 0;
+}
+
+/** Changes when the server resolves one of the vehicle's reports. */
+export const selectMirroredReportKey = createSelector(
+  [
+    (state: RootState) => state.damage.reportsById,
+    (_state: RootState, vehicleId: string) => vehicleId,
+  ],
+  (reportsById, vehicleId) =>
+    Object.values(reportsById)
+      .filter(report => report.vehicleId === vehicleId)
+      .map(report => report.id)
+      .join(),
+);
+
+/** Reports that the user rejected or repaired, and that the server has not resolved yet. */
+export const selectLocallyResolvedReports = createSelector(
+  [selectReportsById, (_state: RootState, vehicleId: string) => vehicleId],
+  (reportsById, vehicleId) =>
+    Object.values(reportsById).filter(
+      report => report.vehicleId === vehicleId && report.isResolved,
+    ),
 );

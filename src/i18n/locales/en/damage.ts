@@ -1,1 +1,222 @@
-export const damage = {};
+export const damage = {
+  reportDamage: 'Report damage',
+  createRepairTask: 'Create repair task',
+  notes: 'Notes',
+  severity: 'Severity',
+  noSeverity: 'No severity',
+  notLoaded: 'Damage reports load when you are back online.',
+  severityHint: {
+    minor: 'Cosmetic, safe to ride',
+    moderate: 'Fix at the next service',
+    severe: 'Take out of service',
+    critical: 'Unsafe, collect now',
+  },
+  status: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    repaired: 'Repaired',
+  },
+  marker: {
+    empty: '{{area}}',
+    selected: '{{area}}, selected',
+    damaged: '{{area}}, damage reported',
+    severe: '{{area}}, serious damage reported',
+  },
+  form: {
+    photos: 'Photos',
+    photoRequired: 'Add at least one photo.',
+    area: 'Where is it?',
+    areaRequired: 'Choose where the damage is.',
+    reportedArea: '{{area}} · reported',
+    alreadyReported:
+      'Damage is already reported here. Check that yours is new.',
+    useExistingReport: 'It is the same damage',
+    severityRequired: 'Choose a severity.',
+    setDamaged: 'Set vehicle to Damaged',
+    setDamagedHint: 'Takes it out of service',
+    notesPlaceholder: 'What is broken, and how badly?',
+    submit: 'Submit report',
+    saved: 'Report saved.',
+    queued: 'Report saved. It sends when you are back online.',
+    damagedStateSet: '{{code}} set to Damaged.',
+  },
+  draft: {
+    title: 'Draft report, not submitted',
+    photoCount_one: '{{count, number}} photo',
+    photoCount_other: '{{count, number}} photos',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage:
+      'Its photos and notes are deleted. To finish it later, just close the report.',
+    confirmDiscard: 'Discard',
+    keep: 'Keep draft',
+  },
+  tab: {
+    noDamage: 'No unrepaired damage',
+    unresolved: 'Not repaired',
+    resolved: 'Repaired or rejected',
+    earlierReports: 'Earlier reports',
+    showOlder: 'Show older reports',
+  },
+  detail: {
+    title: 'Damage report',
+    review: 'Review report',
+    repairTask: 'Repair task',
+    repairTaskQueued: 'The repair task is created when the approval syncs.',
+    allDamage: 'All damage on this vehicle',
+    uploadProgress:
+      'Saved on this phone. Photos sent: {{uploadedCount, number}} of {{photoCount, number}}',
+    notFoundTitle: 'Report not found',
+    notFoundMessage:
+      'It was discarded, has not synced yet, or belongs to another branch.',
+  },
+  timeline: {
+    reported: 'Reported by {{name}}',
+    approved: 'Approved by {{name}}',
+    rejected: 'Rejected by {{name}}',
+    repaired: 'Repair completed',
+  },
+  review: {
+    title: 'Damage review',
+    waiting_one: '{{count, number}} report waiting',
+    waiting_other: '{{count, number}} reports waiting',
+    position: '{{position, number}} of {{pendingCount, number}} waiting',
+    start: 'Start review',
+    skip: 'Skip',
+    next: 'Next report',
+    approve: 'Approve',
+    reject: 'Reject',
+    saved: {
+      approve: 'Report on {{code}} approved',
+      reject: 'Report on {{code}} rejected',
+    },
+    alreadyReviewed: '{{name}} has already reviewed this report.',
+    severityTitle: 'How severe is it?',
+    severitySubtitle: 'Choose a severity to approve this report.',
+    chooseSeverity: 'Choose a severity',
+    approveAs: {
+      minor: 'Approve as minor',
+      moderate: 'Approve as moderate',
+      severe: 'Approve as severe',
+      critical: 'Approve as critical',
+    },
+    rejectTitle: 'Why reject it?',
+    rejectSubtitle: 'The reporter sees your reason.',
+    reason: 'Reason',
+    reasonRequired: 'Choose or type a reason.',
+    confirmReject: 'Reject report',
+    quickReason: {
+      duplicate: 'Already reported',
+      wear: 'Normal wear',
+      unclear: 'Photos are unclear',
+      wrongVehicle: 'Wrong vehicle',
+    },
+    allDoneTitle: 'All reports reviewed',
+    allDoneMessage: 'New reports appear here as soon as they arrive.',
+    supervisorsOnlyTitle: 'For supervisors',
+    supervisorsOnlyMessage:
+      'You can still read each report on its vehicle’s Damage tab.',
+  },
+  inspection: {
+    instruction: 'Tap each item that is in order',
+    progress: '{{answeredCount, number}} of {{itemCount, number}} checked',
+    remaining_one: '{{count, number}} item left',
+    remaining_other: '{{count, number}} items left',
+    complete: 'Complete inspection',
+    pass: '{{name}}: in order',
+    fail: '{{name}}: report damage',
+    openReport: '{{name}}: view report',
+    damage: 'Damage',
+    view: 'View',
+    failed: 'Damage reported',
+    knownDamage: 'Has unrepaired damage',
+    result: 'Inspection result',
+    passedCount: '{{passedCount, number}} of {{itemCount, number}} passed',
+    unavailableTitle: 'Inspection not available',
+    unavailableMessage:
+      'The task was closed or given to someone else, or the vehicle left this depot. Damage you reported is kept.',
+  },
+  checklist: {
+    basket: {
+      name: 'Basket',
+      hint: 'Firmly mounted and empty',
+    },
+    battery: {
+      name: 'Battery',
+      hint: 'Locked in, no swelling or cracks',
+    },
+    bodywork: {
+      name: 'Bodywork',
+      hint: 'No cracked or loose panels',
+    },
+    brakes: {
+      name: 'Brakes',
+      hint: 'Both hold and release cleanly',
+    },
+    deck: {
+      name: 'Deck',
+      hint: 'Grip intact, kickstand holds',
+    },
+    drivetrain: {
+      name: 'Pedals and chain',
+      hint: 'Turn freely, the motor assists',
+    },
+    front: {
+      name: 'Front',
+      hint: 'Bumper, bonnet and plate',
+    },
+    glass: {
+      name: 'Glass',
+      hint: 'No chips or cracks, wipers work',
+    },
+    helmets: {
+      name: 'Helmets',
+      hint: 'In the top case, clean, no cracks',
+    },
+    interior: {
+      name: 'Interior',
+      hint: 'Clean, seats and belts intact',
+    },
+    left_side: {
+      name: 'Left side',
+      hint: 'Doors close, no new dents',
+    },
+    lights: {
+      name: 'Lights',
+      hint: 'Front and rear lights work',
+    },
+    mirrors: {
+      name: 'Mirrors',
+      hint: 'Both intact and adjustable',
+    },
+    rear: {
+      name: 'Rear',
+      hint: 'Bumper, boot and plate',
+    },
+    right_side: {
+      name: 'Right side',
+      hint: 'Doors close, no new dents',
+    },
+    seat: {
+      name: 'Seat',
+      hint: 'Secure, no tears',
+    },
+    steering: {
+      name: 'Steering',
+      hint: 'Straight, with no play',
+    },
+    throttle: {
+      name: 'Throttle',
+      hint: 'Springs back when released',
+    },
+    tyres: {
+      name: 'Tyres',
+      hint: 'Firm, with tread and no cuts',
+    },
+    warning_lights: {
+      name: 'Warning lights',
+      hint: 'None stays on after starting',
+    },
+  },
+};
