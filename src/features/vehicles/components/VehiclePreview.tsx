@@ -6,6 +6,7 @@ import type {VehicleProfileTab} from '../../../shared/navigation.types';
 import {useServerTime} from '../../../store/useServerTime';
 import {createStyles, SPACING} from '../../../theme';
 import {RingButton} from '../../lock/components/RingButton';
+import {LastRental} from '../../photos/components/LastRental';
 import {PreviewTaskCard} from '../../tasks/components/PreviewTaskCard';
 import {useVehicle} from '../hooks/useVehicle';
 import {DamageWarning} from './DamageWarning';
@@ -52,6 +53,7 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
           onPress={() => openProfile('VehicleDamage')}
         />
         <PreviewTaskCard vehicleId={vehicleId} onNavigate={onClose} />
+        <LastRental vehicle={vehicle} />
       </ScrollView>
       <View style={styles.footer}>
         <LikelyStates vehicle={vehicle} />

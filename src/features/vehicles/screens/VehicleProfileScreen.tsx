@@ -7,6 +7,7 @@ import type {
   RootScreenProps,
   VehicleProfileTab,
 } from '../../../shared/navigation.types';
+import {VehicleDamageTab} from '../../damage/components/VehicleDamageTab';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
 import {VehicleTasksTab} from '../../tasks/components/VehicleTasksTab';
 import {ProfileHeader} from '../components/ProfileHeader';
@@ -50,6 +51,9 @@ export function VehicleProfileScreen({
         </Tabs.Screen>
         <Tabs.Screen name="VehicleTasks">
           {() => <VehicleTasksTab vehicleId={vehicleId} />}
+        </Tabs.Screen>
+        <Tabs.Screen name="VehicleDamage">
+          {() => <VehicleDamageTab vehicleId={vehicleId} />}
         </Tabs.Screen>
       </Tabs.Navigator>
     </>
