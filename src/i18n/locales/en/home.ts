@@ -1,1 +1,45 @@
-export const home = {};
+export const home = {
+  updated: 'Updated {{time}}',
+  switchDepot: 'Switch depot. {{depot}}, {{caption}}',
+  vehicleCount_one: '{{count, number}} vehicle',
+  vehicleCount_other: '{{count, number}} vehicles',
+  kpis: {
+    availability: 'Fleet availability',
+    battery: 'Average state of charge',
+    openTasks: 'Vehicles with open tasks',
+    availableOfActive_one:
+      '{{availableCount, number}} of {{count, number}} vehicle',
+    availableOfActive_other:
+      '{{availableCount, number}} of {{count, number}} vehicles',
+    noVehicles: 'No vehicles yet',
+    allRetired: 'Every vehicle is retired',
+    notLoaded: 'Not loaded yet',
+    errorTitle: 'Latest figures',
+  },
+  shortcuts: {
+    map: 'Map',
+    tasks: 'Open Tasks',
+    mineCount_one: '{{count, number}} yours',
+    mineCount_other: '{{count, number}} yours',
+    openCount_one: '{{count, number}} open',
+    openCount_other: '{{count, number}} open',
+  },
+  damageReview: {
+    title: 'Damage review',
+    none: 'No reports waiting',
+    waiting_one: '{{count, number}} report waiting · {{age}}',
+    waiting_other: '{{count, number}} reports waiting · oldest {{age}}',
+  },
+  breakdown: {
+    title: 'Fleet by state',
+    empty: 'Vehicles show up here once your operator adds them to this depot.',
+  },
+  subset: {
+    unavailable: 'Unavailable',
+    available: 'Available',
+    battery: 'State of charge',
+    lowestFirst: 'Lowest first',
+    emptyTitle: 'No vehicles here',
+    emptyMessage: 'No vehicle in {{depot}} is in this group right now.',
+  },
+};

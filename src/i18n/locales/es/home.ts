@@ -1,3 +1,48 @@
 import type {Translation} from '../en';
 
-export const home: Translation['home'] = {};
+export const home: Translation['home'] = {
+  updated: 'Actualizado {{time}}',
+  switchDepot: 'Cambiar de base. {{depot}}, {{caption}}',
+  vehicleCount_one: '{{count, number}} vehículo',
+  vehicleCount_other: '{{count, number}} vehículos',
+  kpis: {
+    availability: 'Disponibilidad de la flota',
+    battery: 'Nivel medio de carga',
+    openTasks: 'Vehículos con tareas',
+    availableOfActive_one:
+      '{{availableCount, number}} de {{count, number}} vehículo',
+    availableOfActive_other:
+      '{{availableCount, number}} de {{count, number}} vehículos',
+    noVehicles: 'Aún no hay vehículos',
+    allRetired: 'Todos los vehículos están retirados',
+    notLoaded: 'Aún sin cargar',
+    errorTitle: 'Últimas cifras',
+  },
+  shortcuts: {
+    map: 'Mapa',
+    tasks: 'Tareas',
+    mineCount_one: '{{count, number}} tuya',
+    mineCount_other: '{{count, number}} tuyas',
+    openCount_one: '{{count, number}} abierta',
+    openCount_other: '{{count, number}} abiertas',
+  },
+  damageReview: {
+    title: 'Revisión de daños',
+    none: 'Ningún parte pendiente',
+    waiting_one: '{{count, number}} pendiente · {{age}}',
+    waiting_other: '{{count, number}} pendientes · desde hace {{age}}',
+  },
+  breakdown: {
+    title: 'Flota por estado',
+    empty:
+      'Los vehículos aparecerán aquí cuando tu operador los añada a esta base.',
+  },
+  subset: {
+    unavailable: 'No disponibles',
+    available: 'Disponibles',
+    battery: 'Nivel de carga',
+    lowestFirst: 'De menor a mayor',
+    emptyTitle: 'No hay vehículos aquí',
+    emptyMessage: 'Ningún vehículo de {{depot}} está ahora en este grupo.',
+  },
+};

@@ -1,3 +1,26 @@
 import type {Translation} from '../en';
 
-export const notifications: Translation['notifications'] = {};
+export const notifications: Translation['notifications'] = {
+  open: 'Abrir',
+  depotUnavailable: 'Ese elemento está en una base a la que no tienes acceso.',
+  taskDue: 'Tarea para las {{time}}',
+  taskAssigned_one: 'Te han asignado una tarea',
+  taskAssigned_other: 'Te han asignado {{count, number}} tareas',
+  reportApproved_one: 'Tu parte de daños se ha aprobado',
+  reportApproved_other:
+    'Se han aprobado {{count, number}} de tus partes de daños',
+  reportRejected_one: 'Tu parte de daños se ha rechazado',
+  reportRejected_other:
+    'Se han rechazado {{count, number}} de tus partes de daños',
+  criticalDamage_one: 'Daño crítico notificado',
+  criticalDamage_other: '{{count, number}} partes de daños críticos',
+  andMore_one: '{{item}} y {{count, number}} más',
+  andMore_other: '{{item}} y {{count, number}} más',
+  prompt: {
+    title: 'Recibe un aviso antes de que venza una tarea',
+    message:
+      'Con la app abierta, también te avisa de tareas nuevas e partes de daños.',
+    allow: 'Activar',
+    decline: 'No, gracias',
+  },
+};

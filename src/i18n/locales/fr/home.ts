@@ -1,3 +1,49 @@
 import type {Translation} from '../en';
 
-export const home: Translation['home'] = {};
+export const home: Translation['home'] = {
+  updated: 'Actualisé {{time}}',
+  switchDepot: 'Changer de dépôt. {{depot}}, {{caption}}',
+  vehicleCount_one: '{{count, number}} véhicule',
+  vehicleCount_other: '{{count, number}} véhicules',
+  kpis: {
+    availability: 'Disponibilité de la flotte',
+    battery: 'Charge moyenne',
+    openTasks: 'Véhicules avec tâches',
+    availableOfActive_one:
+      '{{availableCount, number}} sur {{count, number}} véhicule',
+    availableOfActive_other:
+      '{{availableCount, number}} sur {{count, number}} véhicules',
+    noVehicles: 'Pas encore de véhicule',
+    allRetired: 'Tous les véhicules sont retirés',
+    notLoaded: 'Pas encore chargé',
+    errorTitle: 'Derniers chiffres',
+  },
+  shortcuts: {
+    map: 'Carte',
+    tasks: 'Tâches',
+    mineCount_one: '{{count, number}} à vous',
+    mineCount_other: '{{count, number}} à vous',
+    openCount_one: '{{count, number}} ouverte',
+    openCount_other: '{{count, number}} ouvertes',
+  },
+  damageReview: {
+    title: 'Examen des dégâts',
+    none: 'Aucun signalement en attente',
+    waiting_one: '{{count, number}} en attente · {{age}}',
+    waiting_other: '{{count, number}} en attente · le plus ancien {{age}}',
+  },
+  breakdown: {
+    title: 'Flotte par état',
+    empty:
+      'Les véhicules s’afficheront ici quand votre opérateur les aura ajoutés à ce dépôt.',
+  },
+  subset: {
+    unavailable: 'Indisponibles',
+    available: 'Disponibles',
+    battery: 'Niveau de charge',
+    lowestFirst: 'Les plus faibles d’abord',
+    emptyTitle: 'Aucun véhicule ici',
+    emptyMessage:
+      'Aucun véhicule de {{depot}} n’est dans ce groupe pour le moment.',
+  },
+};

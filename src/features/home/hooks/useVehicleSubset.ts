@@ -1,0 +1,31 @@
+import {useState} from 'react';
+import type {VehicleSubset} from '../../../shared/navigation.types';
+import {selectIsOffline} from '../../../store/connection/connection.slice';
+import {selectActiveDepot} from '../../../store/directory/directory.selectors';
+import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
+import {useAppSelector} from '../../../store/hooks';
+import {useFocusedSelector} from '../../../store/useFocusedSelector';
+import {
+  selectSubsetVehicleIds,
+  type AvailabilityList,
+} from '../vehicleSubset.selectors';
+
+export function useVehicleSubset(subset: VehicleSubset) {
+  const [availabilityList, setAvailabilityList] =
+    useState<AvailabilityList>('unavailable');
+  const [previewVehicleId, setPreviewVehicleId] = useState<string | null>(null);
+  const list = subset === 'availability' ? availabilityList : subset;
+
+  return {
+    list,
+    vehicleIds: useFocusedSelector(state =>
+      selectSubsetVehicleIds(state, list),
+    ),
+    depotName: useAppSelector(selectActiveDepot)?.name,
+    isFleetLoaded: useAppSelector(selectIsFleetLoaded),
+    isOffline: useAppSelector(selectIsOffline),
+    previewVehicleId,
+    setAvailabilityList,
+    setPreviewVehicleId,
+  };
+}
