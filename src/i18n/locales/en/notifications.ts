@@ -1,5 +1,6 @@
 export const notifications = {
   open: 'Open',
+  depotSwitched: 'Switched to {{depot}}',
   depotUnavailable: 'That item is in a depot you have no access to.',
   taskDue: 'Task due at {{time}}',
   taskAssigned_one: 'Task assigned to you',

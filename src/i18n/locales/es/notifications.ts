@@ -2,6 +2,7 @@ import type {Translation} from '../en';
 
 export const notifications: Translation['notifications'] = {
   open: 'Abrir',
+  depotSwitched: 'Has cambiado a {{depot}}',
   depotUnavailable: 'Ese elemento está en una base a la que no tienes acceso.',
   taskDue: 'Tarea para las {{time}}',
   taskAssigned_one: 'Te han asignado una tarea',

@@ -2,6 +2,7 @@ import type {Translation} from '../en';
 
 export const notifications: Translation['notifications'] = {
   open: 'Ouvrir',
+  depotSwitched: 'Dépôt {{depot}} ouvert',
   depotUnavailable:
     'Cet élément est dans un dépôt auquel vous n’avez pas accès.',
   taskDue: 'Tâche à faire pour {{time}}',
