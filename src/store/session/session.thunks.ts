@@ -7,7 +7,11 @@ import type {
 import {alertRaised} from '../alerts/alerts.slice';
 import {eraseLockKeys} from '../lock/lock.thunks';
 import {deleteOrphanedPhotos} from '../persistence/orphanedPhotos';
-import {eraseCachedData, saveUserData} from '../persistence/persistence.thunks';
+import {
+  eraseCachedData,
+  saveOutbox,
+  saveUserData,
+} from '../persistence/persistence.thunks';
 import {readDeviceData, readUserSlices} from '../persistence/readStoredData';
 import {deviceDataRestored, sessionEnded, sessionStarted} from '../rootActions';
 import type {AppThunk} from '../store.types';
