@@ -42,7 +42,7 @@ export interface PhoneOptions {
   launchApp?: AppLauncher;
 }
 
-const launchStore: AppLauncher = services => {
+export const launchStore: AppLauncher = services => {
   const {store, start} = createAppStore(services);
   return {store, stop: start()};
 };
