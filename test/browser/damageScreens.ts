@@ -1,0 +1,53 @@
+import type {Phone} from './openPhone';
+import {openVehicleProfile} from './vehicleScreens';
+
+type Screen = Pick<Phone, 'page' | 't'>;
+type Message = Parameters<Phone['t']>;
+
+export function getButton({page, t}: Screen, ...message: Message) {
+  return page.getByRole('button', {name: t(...message), exact: true}).last();
+}
+
+export function getText({page, t}: Screen, ...message: Message) {
+  return page
+    .getByText(t(...message), {exact: true})
+    .filter({visible: true})
+    .last();
+}
+
+export async function openDamageTab(screen: Screen, code: string) {
+  await openVehicleProfile(screen, code);
+  await screen.page
+    .getByRole('tab', {name: screen.t('vehicles.tabs.damage')})
+    .click();
+}
+
+export async function openReportForm(screen: Screen, code: string) {
+  await openDamageTab(screen, code);
+  await getButton(screen, 'damage.reportDamage').click();
+}
+
+/** Leaves the camera open. */
+export async function takePhotos(screen: Screen, maxCount: number) {
+  await getButton(screen, 'photos.camera').click();
+  for (let photoCount = 1; photoCount <= maxCount; photoCount += 1) {
+    await getButton(screen, 'photos.takePhoto').click();
+    await getText(screen, 'photos.count', {photoCount, maxCount: 10}).waitFor();
+  }
+}
+
+export function openReviewList({page, t}: Screen) {
+  return page.getByRole('button', {name: t('damage.review.title')}).click();
+}
+
+/** Waits until the visible screen shows at least `photoCount` decoded photos. */
+export async function waitForPhotos({page}: Screen, photoCount: number) {
+  await page.waitForFunction(
+    minCount =>
+      Array.from(document.images).filter(
+        image =>
+          image.checkVisibility() && image.complete && image.naturalWidth > 0,
+      ).length >= minCount,
+    photoCount,
+  );
+}

@@ -1,0 +1,70 @@
+import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {
+  getButton,
+  getText,
+  openReportForm,
+  takePhotos,
+  waitForPhotos,
+} from '../../browser/damageScreens';
+import {scene} from '../../browser/scenario';
+
+scene('offline report', {}, async phone => {
+  const {page, t, capture, setDevice} = phone;
+  await openReportForm(phone, SHOWCASE_CODES.moped);
+  await takePhotos(phone, 2);
+  await getButton(phone, 'photos.torchOn').click();
+  await capture('damage-camera');
+  await getButton(phone, 'common.done').click();
+  await getButton(phone, 'damage.marker.damaged', {
+    area: t('domain.bodyArea.mirrors'),
+  }).click();
+  await capture('damage-form-already-reported');
+  await getButton(phone, 'domain.bodyArea.seat').click();
+  await page.getByRole('radio', {name: t('domain.severity.moderate')}).click();
+  await page
+    .getByRole('textbox', {name: t('damage.notes')})
+    .fill('Seat cover torn along the left seam.');
+  await capture('damage-form-filled');
+  await getButton(phone, 'damage.draft.discard').click();
+  await capture('damage-form-discard');
+  await getButton(phone, 'damage.draft.keep').click();
+  await getButton(phone, 'common.close').click();
+  await capture('damage-tab-draft');
+  await getText(phone, 'damage.draft.title').click();
+  await setDevice({network: 'offline'});
+  await getButton(phone, 'damage.form.submit').click();
+  await getText(phone, 'common.waitingToSync').scrollIntoViewIfNeeded();
+  await capture('damage-tab-waiting');
+  await phone.advanceTime(10_000);
+  await getText(phone, 'common.waitingToSync').click();
+  await waitForPhotos(phone, 1);
+  await capture('damage-report-waiting');
+});
+
+scene(
+  'errors',
+  {user: 'supervisor', device: {cameraPermission: 'blocked'}},
+  async phone => {
+    const {page, t, capture} = phone;
+    await openReportForm(phone, SHOWCASE_CODES.available);
+    await getButton(phone, 'damage.form.submit').click();
+    await getText(phone, 'damage.form.photoRequired').waitFor();
+    await capture('damage-form-errors-camera-denied');
+    await phone.setDevice({cameraPermission: 'granted'});
+    await phone.fillGallery(5);
+    await getButton(phone, 'photos.gallery').click();
+    await waitForPhotos(phone, 5);
+    await phone.setDevice({isDiskFull: true});
+    await phone.fillGallery(1);
+    await getButton(phone, 'photos.gallery').click();
+    await getText(phone, 'photos.error.storageFull').waitFor();
+    await phone.setDevice({isDiskFull: false});
+    await getButton(phone, 'domain.bodyArea.stem').click();
+    await capture('damage-form-disk-full');
+    await page
+      .getByRole('radio', {name: t('domain.severity.critical')})
+      .click();
+    await page.getByRole('textbox', {name: t('damage.notes')}).click();
+    await capture('damage-form-critical');
+  },
+);

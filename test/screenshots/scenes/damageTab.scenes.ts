@@ -1,0 +1,60 @@
+import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {
+  getButton,
+  getText,
+  openDamageTab,
+  waitForPhotos,
+} from '../../browser/damageScreens';
+import {scene} from '../../browser/scenario';
+
+const CODES_BY_TYPE = {
+  scooter: SHOWCASE_CODES.damagedScooter,
+  ebike: SHOWCASE_CODES.damagedEbike,
+  moped: SHOWCASE_CODES.moped,
+  car: SHOWCASE_CODES.car,
+};
+
+for (const [type, code] of Object.entries(CODES_BY_TYPE)) {
+  scene(type, {}, async phone => {
+    await openDamageTab(phone, code);
+    await waitForPhotos(phone, 3);
+    await phone.capture(`damage-tab-${type}`);
+    await getButton(phone, 'damage.reportDamage').click();
+    await phone.capture(`damage-form-${type}`);
+  });
+}
+
+scene('no damage', {}, async phone => {
+  const stopFailing = await phone.failRequests(/runQuery.*damageReports/);
+  await openDamageTab(phone, SHOWCASE_CODES.available);
+  await getButton(phone, 'common.retry').waitFor();
+  await phone.capture('damage-tab-error');
+  stopFailing();
+  await getButton(phone, 'common.retry').click();
+  await getText(phone, 'damage.tab.resolved').waitFor({state: 'hidden'});
+  await phone.capture('damage-tab-empty');
+});
+
+scene('reports', {}, async phone => {
+  const {page, t, capture} = phone;
+  await openDamageTab(phone, SHOWCASE_CODES.car);
+  await waitForPhotos(phone, 4);
+  await getText(phone, 'damage.status.repaired').scrollIntoViewIfNeeded();
+  await capture('damage-tab-statuses');
+  for (const status of ['approved', 'rejected', 'repaired']) {
+    await getText(phone, `damage.status.${status}`).click();
+    await getText(phone, 'damage.detail.allDamage').waitFor();
+    await waitForPhotos(phone, 1);
+    await capture(`damage-report-${status}`);
+    await getButton(phone, 'common.back').click();
+  }
+  await getText(phone, 'damage.status.pending').click();
+  await getButton(phone, 'photos.open', {position: 1, photoCount: 2}).click();
+  await waitForPhotos(phone, 3);
+  await capture('damage-viewer');
+  await page
+    .getByLabel(t('photos.photo', {position: 1}), {exact: true})
+    .first()
+    .dblclick();
+  await capture('damage-viewer-zoomed');
+});

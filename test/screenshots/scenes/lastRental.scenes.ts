@@ -1,0 +1,27 @@
+import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {getButton, getText, waitForPhotos} from '../../browser/damageScreens';
+import {scene} from '../../browser/scenario';
+import {openVehiclePreview} from '../../browser/vehicleScreens';
+
+scene('with photos', {}, async phone => {
+  const stopFailing = await phone.failRequests('getPhotoUrls');
+  await openVehiclePreview(phone, SHOWCASE_CODES.scooter);
+  await getButton(phone, 'common.retry').waitFor();
+  await phone.capture('rental-error');
+  await phone.setDevice({network: 'offline'});
+  await getText(phone, 'photos.status.offline').waitFor();
+  await phone.capture('rental-offline');
+  stopFailing();
+  await phone.setDevice({network: 'online'});
+  await waitForPhotos(phone, 2);
+  await phone.capture('rental-photos');
+});
+
+scene('without photos', {}, async phone => {
+  const releaseRequests = await phone.delayRequests('rentals');
+  await openVehiclePreview(phone, SHOWCASE_CODES.withoutRentalPhotos);
+  await phone.capture('rental-loading');
+  releaseRequests();
+  await getText(phone, 'photos.status.empty').waitFor();
+  await phone.capture('rental-no-photo');
+});
