@@ -1,4 +1,5 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {LatLng} from '../../domain/geo';
 import type {Task, TaskCategory} from '../../domain/task';
 import {sortTasks, type LocatedTask} from '../../domain/taskOrder';
@@ -93,4 +94,11 @@ export const selectSortedTasks = createSelector(
     (_state: RootState, origin: LatLng | null) => origin,
   ],
   sortTasks,
+);
+
+/** Keeps its identity while the order is unchanged, so that the list does not render. */
+export const selectSortedTaskIds = createSelector(
+  [selectSortedTasks],
+  rankedTasks => rankedTasks.map(({task}) => task.id),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );

@@ -1,4 +1,5 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {TaskUpdateCommand} from '../../domain/command';
 import {groupByVehicleId} from '../../domain/groupByVehicleId';
 import {isTaskOpen, type Task} from '../../domain/task';
@@ -7,7 +8,10 @@ import {
   getTaskChanges,
 } from '../../domain/taskTransitions';
 import {selectActiveDepotId} from '../directory/directory.selectors';
-import {createOverlaySelector} from '../outbox/outbox.selectors';
+import {
+  createOverlaySelector,
+  selectOutboxItems,
+} from '../outbox/outbox.selectors';
 import {selectUserId} from '../session/session.slice';
 import type {RootState} from '../store.types';
 
@@ -16,6 +20,18 @@ const NO_TASKS: Task[] = [];
 export const selectTaskCommands = createOverlaySelector(
   'taskCreate',
   'taskUpdate',
+);
+
+/** A conflict can report that a colleague closed a task before the listener does. */
+const selectTasksClosedInConflicts = createSelector(
+  [selectOutboxItems],
+  items =>
+    items.flatMap(({delivery}) =>
+      delivery.status === 'conflict' && !isTaskOpen(delivery.serverTask)
+        ? delivery.serverTask
+        : [],
+    ),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 // Memoized, so that an overlaid task keeps its identity and its row does not render again.
@@ -35,11 +51,15 @@ const applyTaskUpdate = weakMapMemoize(
 export const selectTasksById = createSelector(
   [
     (state: RootState) => state.tasks.tasksById,
+    selectTasksClosedInConflicts,
     selectTaskCommands,
     selectActiveDepotId,
   ],
-  (mirroredTasksById, commands, depotId) => {
+  (mirroredTasksById, closedTasks, commands, depotId) => {
     const tasksById = {...mirroredTasksById};
+    for (const task of closedTasks) {
+      tasksById[task.id] = task;
+    }
     for (const command of commands.filter(
       ({target}) => target.depotId === depotId,
     )) {

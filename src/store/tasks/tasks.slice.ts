@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Task} from '../../domain/task';
+import {isTaskOpen, type Task} from '../../domain/task';
+import {itemsUpdated} from '../outbox/outbox.slice';
 
 interface TasksState {
   /** The active depot's open tasks as the server last reported them. */
@@ -22,6 +23,14 @@ export const tasksSlice = createSlice({
       subscribedAt: payload.subscribedAt,
     }),
   },
+  extraReducers: builder =>
+    // Discarding the conflict must not reopen the task while the listener is stalled.
+    builder.addCase(itemsUpdated, (state, {payload}) => {
+      const {delivery} = payload.changes;
+      if (delivery?.status === 'conflict' && !isTaskOpen(delivery.serverTask)) {
+        delete state.tasksById[delivery.serverTask.id];
+      }
+    }),
 });
 
 export const {openTasksReceived} = tasksSlice.actions;
