@@ -45,10 +45,12 @@ export const tasks: Translation['tasks'] = {
     due: 'Fecha límite',
     assignee: 'Responsable',
     note: 'Nota',
-    created: 'Creada',
     completionNote: 'Nota de cierre',
     photo: 'Foto',
     inspection: 'Resultado de la inspección',
+    createdBy: 'Creada por',
+    completedBy: 'Completada por',
+    cancelledBy: 'Cancelada por',
   },
   form: {
     title: 'Nueva tarea',
@@ -85,10 +87,13 @@ export const tasks: Translation['tasks'] = {
     otherDepot:
       'Esta tarea es de {{depot}}. Cambia de base para trabajar en ella.',
     switchDepot: 'Cambiar',
-    released: 'Liberada: {{reason}}',
     vehicleMissing: 'El vehículo no está en esta base',
     damageReport: 'Parte de daños vinculado',
     completionPlaceholder: 'Opcional. ¿Qué hiciste o encontraste?',
+    released: '{{reason}}. Liberada por {{name}} ({{time}}).',
+    unassigned: 'Sin asignar',
+    notStarted: 'Sin iniciar',
+    started: 'Trabajando en ella',
   },
   action: {
     start: 'Iniciar',
@@ -101,6 +106,7 @@ export const tasks: Translation['tasks'] = {
     assign: 'Asignar',
     reassign: 'Reasignar',
     cancel: 'Cancelar tarea',
+    started: 'Iniciada',
   },
   release: {
     title: '¿Por qué la liberas?',
@@ -131,6 +137,7 @@ export const tasks: Translation['tasks'] = {
     stateWithheld: 'No pasa a {{state}}: {{reason}}.',
     noteTooLong:
       'No se completó: la nota de cierre de la tarea es demasiado larga.',
+    started: 'Tarea iniciada.',
   },
   blocker: {
     currentState: 'el vehículo figura como {{state}}',

@@ -44,10 +44,12 @@ export const tasks: Translation['tasks'] = {
     due: 'Échéance',
     assignee: 'Responsable',
     note: 'Note',
-    created: 'Créée',
     completionNote: 'Note de clôture',
     photo: 'Photo',
     inspection: 'Résultat de l’inspection',
+    createdBy: 'Créée par',
+    completedBy: 'Terminée par',
+    cancelledBy: 'Annulée par',
   },
   form: {
     title: 'Nouvelle tâche',
@@ -84,10 +86,13 @@ export const tasks: Translation['tasks'] = {
     otherDepot:
       'Cette tâche est à {{depot}}. Changez de dépôt pour la traiter.',
     switchDepot: 'Changer',
-    released: 'Libérée\u00A0: {{reason}}',
     vehicleMissing: 'Le véhicule n’est pas dans ce dépôt',
     damageReport: 'Signalement de dégât lié',
     completionPlaceholder: 'Facultatif. Qu’avez-vous fait ou constaté\u00A0?',
+    released: '{{reason}}. Libérée par {{name}} ({{time}}).',
+    unassigned: 'Non attribuée',
+    notStarted: 'Pas encore démarrée',
+    started: 'S’en occupe',
   },
   action: {
     start: 'Démarrer',
@@ -100,6 +105,7 @@ export const tasks: Translation['tasks'] = {
     assign: 'Attribuer',
     reassign: 'Réattribuer',
     cancel: 'Annuler la tâche',
+    started: 'Démarrée',
   },
   release: {
     title: 'Pourquoi la libérer\u00A0?',
@@ -131,6 +137,7 @@ export const tasks: Translation['tasks'] = {
     stateWithheld: 'Le véhicule ne passe pas à {{state}}\u00A0: {{reason}}.',
     noteTooLong:
       'Tâche non terminée\u00A0: sa note de clôture est trop longue.',
+    started: 'Tâche démarrée.',
   },
   blocker: {
     currentState: 'son état est {{state}}',
