@@ -23,17 +23,17 @@ export function DamageReviewCard() {
       return isLoaded ? t('home.damageReview.none') : undefined;
     }
     const oldestAt = Math.min(...reports.map(report => report.createdAt));
-    return t('home.damageReview.waiting', {
-      count: reports.length,
-      age: formatDuration(nowMs - oldestAt),
-    });
+    return [
+      t('damage.review.waiting', {count: reports.length}),
+      t('home.damageReview.oldest', {age: formatDuration(nowMs - oldestAt)}),
+    ].join(' · ');
   }
 
   return (
     <LinkCard
       icon="camera-outline"
       tone={reports.length > 0 ? 'problem' : 'primary'}
-      title={t('home.damageReview.title')}
+      title={t('damage.review.title')}
       subtitle={describeQueue()}
       onPress={() => navigation.navigate('DamageReviewList')}
     />

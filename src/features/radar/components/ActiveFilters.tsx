@@ -32,7 +32,7 @@ export function ActiveFilters() {
       <AppText variant="caption" color="onHeaderSecondary">
         {t('radar.filters.label')}
       </AppText>
-      {isMineOnly && renderChip(t('radar.filters.mine'), {isMineOnly: false})}
+      {isMineOnly && renderChip(t('tasks.list.mine'), {isMineOnly: false})}
       {category &&
         renderChip(t(`domain.taskCategory.${category}`), {category: null})}
     </ChipRow>

@@ -25,10 +25,8 @@ export const home = {
     openCount_other: '{{count, number}} open',
   },
   damageReview: {
-    title: 'Damage review',
     none: 'No reports waiting',
-    waiting_one: '{{count, number}} report waiting · {{age}}',
-    waiting_other: '{{count, number}} reports waiting · oldest {{age}}',
+    oldest: 'oldest {{age}}',
   },
   breakdown: {
     title: 'Fleet by state',

@@ -13,7 +13,6 @@ export const radar = {
   openMap: 'Open the map',
   filters: {
     label: 'Only',
-    mine: 'Mine',
     remove: 'Remove filter: {{filter}}',
     clear: 'Clear filters',
   },

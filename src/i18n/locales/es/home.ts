@@ -27,10 +27,8 @@ export const home: Translation['home'] = {
     openCount_other: '{{count, number}} abiertas',
   },
   damageReview: {
-    title: 'Revisión de daños',
-    none: 'Ningún parte pendiente',
-    waiting_one: '{{count, number}} pendiente · {{age}}',
-    waiting_other: '{{count, number}} pendientes · desde hace {{age}}',
+    none: 'Ningún informe pendiente',
+    oldest: 'desde hace {{age}}',
   },
   breakdown: {
     title: 'Flota por estado',

@@ -15,7 +15,6 @@ export const radar: Translation['radar'] = {
   openMap: 'Abrir el mapa',
   filters: {
     label: 'Solo',
-    mine: 'Mías',
     remove: 'Quitar filtro: {{filter}}',
     clear: 'Quitar filtros',
   },

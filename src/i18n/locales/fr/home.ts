@@ -27,10 +27,8 @@ export const home: Translation['home'] = {
     openCount_other: '{{count, number}} ouvertes',
   },
   damageReview: {
-    title: 'Examen des dégâts',
     none: 'Aucun signalement en attente',
-    waiting_one: '{{count, number}} en attente · {{age}}',
-    waiting_other: '{{count, number}} en attente · le plus ancien {{age}}',
+    oldest: 'depuis {{age}}',
   },
   breakdown: {
     title: 'Flotte par état',

@@ -12,8 +12,8 @@ export const notifications: Translation['notifications'] = {
   reportApproved_other: '{{count, number}} de vos signalements sont approuvés',
   reportRejected_one: 'Votre signalement est rejeté',
   reportRejected_other: '{{count, number}} de vos signalements sont rejetés',
-  criticalDamage_one: 'Dégât critique signalé',
-  criticalDamage_other: '{{count, number}} dégâts critiques signalés',
+  criticalDamage_one: 'Dommage critique signalé',
+  criticalDamage_other: '{{count, number}} dommages critiques signalés',
   andMore_one: '{{item}} et {{count, number}} autre',
   andMore_other: '{{item}} et {{count, number}} autres',
   prompt: {

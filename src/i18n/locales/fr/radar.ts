@@ -15,7 +15,6 @@ export const radar: Translation['radar'] = {
   openMap: 'Ouvrir la carte',
   filters: {
     label: 'Filtres',
-    mine: 'À moi',
     remove: 'Retirer le filtre\u00A0: {{filter}}',
     clear: 'Effacer les filtres',
   },
