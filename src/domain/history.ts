@@ -38,9 +38,15 @@ export function buildTaskCreatedEntry(task: Task): HistoryEntry {
   };
 }
 
+/** `updatedAt` is the sync time, which for offline work is later than `completedAt`. */
 export function buildTaskClosedEntry(task: Task): HistoryEntry {
   const kind = task.status === 'completed' ? 'taskCompleted' : 'taskCancelled';
-  return {kind, id: `${kind}/${task.id}`, at: task.updatedAt, task};
+  return {
+    kind,
+    id: `${kind}/${task.id}`,
+    at: task.completedAt ?? task.updatedAt,
+    task,
+  };
 }
 
 export function buildDamageReportedEntry(report: DamageReport): HistoryEntry {

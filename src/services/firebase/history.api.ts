@@ -24,9 +24,10 @@ import {
   fetchFirstPage,
   type CollectionReader,
 } from './queries';
-import {CLOSED_TASK_FILTER} from './tasks.api';
 
 const RENTAL_READER = {collectionName: 'rentals', parseDocument: parseRental};
+const COMPLETED_FILTER = where('status', '==', 'completed');
+const CANCELLED_FILTER = where('status', '==', 'cancelled');
 const REVIEWED_FILTER = where('reviewedAt', '>', new Date(0));
 
 export function createHistoryApi(client: FirebaseClient): HistoryApi {
@@ -78,7 +79,13 @@ export function createHistoryApi(client: FirebaseClient): HistoryApi {
           ),
           fetchEntries(
             'tasks',
-            [CLOSED_TASK_FILTER, ...sortBy('updatedAt')],
+            [COMPLETED_FILTER, ...sortBy('completedAt')],
+            parseTask,
+            buildTaskClosedEntry,
+          ),
+          fetchEntries(
+            'tasks',
+            [CANCELLED_FILTER, ...sortBy('updatedAt')],
             parseTask,
             buildTaskClosedEntry,
           ),
