@@ -20,11 +20,12 @@ import {
   pressState,
 } from '../../support/vehicleScreens';
 
-let depot, vehicle, phone, announce;
+let depot, vehicle, colleague, phone, announce;
 
 beforeEach(async () => {
   depot = await createTestDepot();
   vehicle = await depot.addVehicle({code: 'SC-1042', stateId: 'available'});
+  colleague = await depot.addUser({displayName: 'Luis Herrera'});
   phone = await renderSignedInApp(await depot.addUser());
   await openVehicleProfile('SC-1042');
   announce = jest
@@ -34,10 +35,6 @@ beforeEach(async () => {
 
 /** Every toast is announced, so this includes toasts that were replaced or have expired. */
 const getToastMessages = () => announce.mock.calls.flat();
-
-async function startColleaguePhone() {
-  return startSignedInPhone(await depot.addUser({displayName: 'Luis Herrera'}));
-}
 
 describe('the vehicle profile', () => {
   it('lists the 24 states with the current one checked', () => {
@@ -138,7 +135,7 @@ describe('a state change', () => {
   });
 
   it('by a colleague appears with a toast that names them and the state', async () => {
-    const colleaguePhone = await startColleaguePhone();
+    const colleaguePhone = await startSignedInPhone(colleague);
 
     await colleaguePhone.dispatch(
       setVehicleStates([{vehicleId: vehicle.id, stateId: 'damaged'}]),
@@ -195,7 +192,7 @@ describe('Undo', () => {
   });
 
   it('does not overwrite a colleague’s newer state', async () => {
-    const colleaguePhone = await startColleaguePhone();
+    const colleaguePhone = await startSignedInPhone(colleague);
     pauseToastTimers();
     await pressState('In transit');
     await phone.waitUntilSent();

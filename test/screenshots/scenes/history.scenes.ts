@@ -34,7 +34,8 @@ scene('timeline', {}, async context => {
   await page.mouse.wheel(0, 700);
   await capture('history-scrolled');
 
-  await page.getByText(t('history.end')).scrollIntoViewIfNeeded();
+  await page.getByText(t('history.end')).hover();
+  await page.mouse.wheel(0, 700);
   await capture('history-end');
 });
 

@@ -27,7 +27,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
   divider: {flex: 1, height: 1, backgroundColor: colors.border},

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {VehicleType} from '../../../domain/vehicleTypes';
-import {Button, EmptyState, SkeletonList} from '../../../shared/components';
+import {Button, EmptyState} from '../../../shared/components';
 import {SPACING} from '../../../theme';
 import type {VehicleHistory} from '../hooks/useVehicleHistory';
+import {TimelineSkeleton} from './TimelineSkeleton';
 
 interface EmptyTimelineProps {
   history: VehicleHistory;
@@ -16,7 +17,7 @@ export function EmptyTimeline({history, vehicleType}: EmptyTimelineProps) {
     case 'loading':
       return (
         <View style={styles.skeleton}>
-          <SkeletonList rowCount={6} />
+          <TimelineSkeleton rowCount={6} />
         </View>
       );
     case 'offline':

@@ -42,6 +42,7 @@ export function Timeline({vehicle}: TimelineProps) {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
+      ItemSeparatorComponent={null}
       onEndReached={history.loadNextPage}
       ListFooterComponent={<TimelineFooter history={history} />}
       ListFooterComponentStyle={styles.footer}

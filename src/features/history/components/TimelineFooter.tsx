@@ -1,11 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Button,
-  LoadError,
-  SkeletonList,
-} from '../../../shared/components';
+import {AppText, Button, LoadError} from '../../../shared/components';
 import type {VehicleHistory} from '../hooks/useVehicleHistory';
+import {TimelineSkeleton} from './TimelineSkeleton';
 
 interface TimelineFooterProps {
   history: VehicleHistory;
@@ -14,7 +10,7 @@ interface TimelineFooterProps {
 export function TimelineFooter({history}: TimelineFooterProps) {
   const {t} = useTranslation();
   if (history.status === 'loading') {
-    return <SkeletonList rowCount={2} />;
+    return <TimelineSkeleton rowCount={2} />;
   }
   if (history.status !== 'ok') {
     return (

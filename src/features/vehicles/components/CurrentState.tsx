@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {getStateCategory} from '../../../domain/vehicleState';
-import {Pill} from '../../../shared/components';
+import {AppText, Icon, Pill} from '../../../shared/components';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsWaitingToSync} from '../../../store/outbox/outbox.selectors';
+import {SPACING} from '../../../theme';
 
 interface CurrentStateProps {
   vehicle: Vehicle;
@@ -16,18 +17,29 @@ export function CurrentState({vehicle}: CurrentStateProps) {
     selectIsWaitingToSync(state, vehicle.id),
   );
   return (
-    <View accessible role="status" style={styles.pills}>
+    <View accessible role="status" style={styles.status}>
       <Pill
         label={t(`domain.state.${vehicle.stateId}`)}
         tone={getStateCategory(vehicle.stateId)}
       />
       {isWaitingToSync && (
-        <Pill label={t('common.waitingToSync')} icon="cloud-upload-outline" />
+        <View style={styles.syncStatus}>
+          <Icon name="cloud-upload-outline" size={14} color="textSecondary" />
+          <AppText
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
+            {t('common.waitingToSync')}
+          </AppText>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pills: {maxWidth: '48%', alignItems: 'flex-end', gap: 2},
+  status: {maxWidth: '42%', alignItems: 'flex-end', gap: 2},
+  syncStatus: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

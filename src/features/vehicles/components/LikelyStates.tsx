@@ -36,7 +36,7 @@ export function LikelyStates({vehicle}: LikelyStatesProps) {
           {stateIds.map(stateId => (
             <StateOption
               key={stateId}
-              variant="chip"
+              layout="column"
               stateId={stateId}
               isSelected={stateId === vehicle.stateId}
               onSelect={handleSelect}

@@ -37,7 +37,7 @@ export function StateGrid({value, onSelect}: StateGridProps) {
             {getStateIds(category).map(stateId => (
               <StateOption
                 key={stateId}
-                variant="tile"
+                layout="row"
                 stateId={stateId}
                 isSelected={stateId === value}
                 onSelect={onSelect}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getStateCategory, type StateId} from '../../../domain/vehicleState';
-import {AppText, Icon, ToneDot, Touchable} from '../../../shared/components';
+import {AppText, Icon, Touchable} from '../../../shared/components';
 import {STATE_ICONS} from '../../../shared/icons';
 import {
   createStyles,
@@ -12,15 +12,15 @@ import {
 
 interface StateOptionProps {
   stateId: StateId;
-  /** A `chip` has a dot instead of the icon, which leaves more width for the label. */
-  variant: 'tile' | 'chip';
+  /** `column` puts the icon above the label, which leaves the label the full width. */
+  layout: 'row' | 'column';
   isSelected: boolean;
   onSelect(stateId: StateId): unknown;
 }
 
 export function StateOption({
   stateId,
-  variant,
+  layout,
   isSelected,
   onSelect,
 }: StateOptionProps) {
@@ -29,7 +29,6 @@ export function StateOption({
   const styles = useStyles();
   const category = getStateCategory(stateId);
   const label = t(`domain.state.${stateId}`);
-  const iconColor = isSelected ? 'onPrimary' : category;
 
   return (
     <Touchable
@@ -39,25 +38,22 @@ export function StateOption({
       onPress={() => onSelect(stateId)}
       style={[
         styles.option,
-        styles[variant],
+        styles[layout],
         isSelected && {
           backgroundColor: colors[category],
           borderColor: colors[category],
         },
       ]}
     >
-      {variant === 'tile' ? (
-        <Icon
-          name={isSelected ? 'checkmark-circle' : STATE_ICONS[stateId]}
-          size={16}
-          color={iconColor}
-        />
-      ) : (
-        <ToneDot color={iconColor} />
-      )}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : STATE_ICONS[stateId]}
+        size={16}
+        color={isSelected ? 'onPrimary' : category}
+      />
       <AppText
         variant="label"
         color={isSelected ? 'onPrimary' : 'text'}
+        align={layout === 'column' ? 'center' : 'auto'}
         style={styles.label}
       >
         {label}
@@ -70,19 +66,14 @@ const useStyles = createStyles(colors => ({
   option: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
-    paddingVertical: 2,
+    padding: 2,
+    borderRadius: RADIUS.option,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tile: {paddingLeft: SPACING.sm, paddingRight: 2, borderRadius: RADIUS.option},
-  chip: {
-    justifyContent: 'center',
-    paddingLeft: SPACING.sm,
-    borderRadius: RADIUS.round,
-  },
+  row: {flexDirection: 'row', gap: 5, paddingLeft: SPACING.sm},
+  column: {gap: 2, paddingVertical: 7},
   label: {flexShrink: 1},
 }));

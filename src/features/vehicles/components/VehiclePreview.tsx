@@ -72,7 +72,7 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
 const useStyles = createStyles(colors => ({
   preview: {flexShrink: 1},
   details: {
-    gap: SPACING.sm,
+    gap: 10,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },

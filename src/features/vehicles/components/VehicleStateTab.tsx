@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {Screen} from '../../../shared/components';
 import {useSetVehicleState} from '../hooks/useSetVehicleState';
@@ -11,10 +12,17 @@ export function VehicleStateTab({vehicle}: VehicleStateTabProps) {
   const setVehicleState = useSetVehicleState();
   return (
     <Screen>
-      <StateGrid
-        value={vehicle.stateId}
-        onSelect={stateId => setVehicleState(vehicle.id, stateId)}
-      />
+      <View style={styles.grid}>
+        <StateGrid
+          value={vehicle.stateId}
+          onSelect={stateId => setVehicleState(vehicle.id, stateId)}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets the last row scroll clear of the undo toast.
+  grid: {paddingBottom: 60},
+});

@@ -11,12 +11,12 @@ export const history: Translation['history'] = {
   damageApproved: 'Parte de daños aprobado',
   damageRejected: 'Parte de daños rechazado',
   lock: {
-    ok: 'Cerrado',
-    failed: 'No se pudo cerrar',
+    ok: 'Bloqueado',
+    failed: 'No se pudo bloquear',
   },
   unlock: {
-    ok: 'Abierto',
-    failed: 'No se pudo abrir',
+    ok: 'Desbloqueado',
+    failed: 'No se pudo desbloquear',
   },
   open_battery: {
     ok: 'Compartimento de batería abierto',
@@ -30,7 +30,7 @@ export const history: Translation['history'] = {
   end: 'No hay nada anterior.',
   emptyTitle: 'Aún no hay historial',
   emptyMessage:
-    'Aquí aparecerán los cambios de estado, las tareas, los daños, las aperturas y los cierres.',
+    'Aquí aparecerán los cambios de estado, las tareas, los daños y los bloqueos.',
   earlierHistory: 'Historial anterior',
   offlineTitle: 'El historial necesita conexión',
   failedTitle: 'No se pudo cargar el historial',
