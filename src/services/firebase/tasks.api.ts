@@ -13,10 +13,7 @@ import {watchQuery} from './watchQuery';
 
 const TASK_READER = {collectionName: 'tasks', parseDocument: parseTask};
 
-export const CLOSED_TASK_FILTER = where('status', 'in', [
-  'completed',
-  'cancelled',
-]);
+const CLOSED_TASK_FILTER = where('status', 'in', ['completed', 'cancelled']);
 
 export function createTasksApi(client: FirebaseClient): TasksApi {
   return {

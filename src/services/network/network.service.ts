@@ -6,8 +6,17 @@ export function createNetworkMonitor(): NetworkMonitor {
   NetInfo.configure({reachabilityShouldRun: () => false});
 
   return {
-    // Null means unknown, which must not stop the app from sending.
-    watchLink: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    watchLink(listener) {
+      let connectedType: string | null = null;
+      return NetInfo.addEventListener(({isConnected, type}) => {
+        // A move between Wi-Fi and cellular strands the open sockets without an error.
+        if (isConnected && connectedType && type !== connectedType) {
+          listener(false);
+        }
+        connectedType = isConnected ? type : null;
+        // Null means unknown, which must not stop the app from sending.
+        listener(isConnected !== false);
+      });
+    },
   };
 }

@@ -10,7 +10,7 @@ export function useOperatorName(): (userId: string | null) => string {
   return useCallback(
     userId =>
       userId
-        ? (namesById.get(userId) ?? t('common.formerColleague'))
+        ? (namesById.get(userId) ?? t('common.unknownColleague'))
         : t('common.platform'),
     [namesById, t],
   );

@@ -17,32 +17,37 @@ function isCommandMirrored(
   {fleet, tasks, damage}: MirrorState,
   command: Command,
   acknowledgedAt: number,
+  deviceTimeMs: number,
 ): boolean {
+  // A subscription in the future predates a change of the device clock.
+  const isNewSubscription = (subscribedAt: number) =>
+    subscribedAt > acknowledgedAt && subscribedAt <= deviceTimeMs;
   const documentId = getDocumentId(command);
   switch (command.kind) {
     case 'stateChange': {
       const stateChangedAt =
         getMirroredVehicle(fleet, documentId)?.stateChangedAt ?? 0;
       return (
-        fleet.subscribedAt > acknowledgedAt ||
+        isNewSubscription(fleet.subscribedAt) ||
         stateChangedAt >= command.createdAt
       );
     }
     case 'taskCreate':
       return (
-        tasks.subscribedAt > acknowledgedAt || documentId in tasks.tasksById
+        isNewSubscription(tasks.subscribedAt) || documentId in tasks.tasksById
       );
     case 'taskUpdate': {
       const task = tasks.tasksById[documentId];
       return (
-        tasks.subscribedAt > acknowledgedAt ||
+        isNewSubscription(tasks.subscribedAt) ||
         !task ||
         task.mutationIds.includes(command.id)
       );
     }
     case 'damageReport':
       return (
-        damage.subscribedAt > acknowledgedAt || documentId in damage.reportsById
+        isNewSubscription(damage.subscribedAt) ||
+        documentId in damage.reportsById
       );
     case 'damageReview':
       return damage.reportsById[documentId]?.status !== 'pending';
@@ -69,7 +74,12 @@ export function findMirroredCommandIds(
     // Another depot's stored mirror lacks the write until that depot is opened online.
     const isMirrored =
       command.target.depotId === state.directory.activeDepotId
-        ? isCommandMirrored(state, command, delivery.acknowledgedAt)
+        ? isCommandMirrored(
+            state,
+            command,
+            delivery.acknowledgedAt,
+            deviceTimeMs,
+          )
         : deviceTimeMs - delivery.acknowledgedAt > DAY_MS;
     if (isMirrored) {
       commandIds.push(command.id);

@@ -8,6 +8,37 @@ const FUTURE_TOLERANCE_MS = MINUTE_MS;
 
 const initialState: OutboxItem[] = [];
 
+/** Corrects commands made after the device clock was set forward, keeping their order. */
+function correctFutureCommands(items: OutboxItem[], serverTimeMs: number) {
+  const futureCommands = items
+    .map(item => item.command)
+    .filter(({createdAt}) => createdAt > serverTimeMs);
+  if (
+    futureCommands.some(
+      ({createdAt}) => createdAt > serverTimeMs + FUTURE_TOLERANCE_MS,
+    )
+  ) {
+    futureCommands.forEach((command, index) => {
+      command.createdAt = serverTimeMs + index + 1;
+    });
+  }
+}
+
+/** Corrects acknowledgements recorded before the device clock was set back. */
+function correctFutureAcknowledgements(
+  items: OutboxItem[],
+  deviceTimeMs: number,
+) {
+  for (const {delivery} of items) {
+    if (
+      delivery.status === 'acknowledged' &&
+      delivery.acknowledgedAt >= deviceTimeMs
+    ) {
+      delivery.acknowledgedAt = deviceTimeMs - 1;
+    }
+  }
+}
+
 /** The signed-in user's commands in the order in which they were made. */
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -34,20 +65,9 @@ export const outboxSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // Corrects commands made after the device clock was set forward, keeping their order.
-    builder.addCase(probeSucceeded, (items, {payload: {serverTimeMs}}) => {
-      const futureCommands = items
-        .map(item => item.command)
-        .filter(({createdAt}) => createdAt > serverTimeMs);
-      if (
-        futureCommands.some(
-          ({createdAt}) => createdAt > serverTimeMs + FUTURE_TOLERANCE_MS,
-        )
-      ) {
-        futureCommands.forEach((command, index) => {
-          command.createdAt = serverTimeMs + index + 1;
-        });
-      }
+    builder.addCase(probeSucceeded, (items, {payload}) => {
+      correctFutureCommands(items, payload.serverTimeMs);
+      correctFutureAcknowledgements(items, payload.deviceTimeMs);
     }),
 });
 

@@ -1,10 +1,12 @@
 import {v4 as createUuid} from 'uuid';
 import type {Command} from '../../domain/command';
 import {
+  getDocumentId,
   requiresUserAction,
   type Delivery,
   type OutboxItem,
 } from '../../domain/outbox';
+import {isTaskOpen} from '../../domain/task';
 import {alertRaised} from '../alerts/alerts.slice';
 import {getServerTimeMs} from '../connection/connection.thunks';
 import {deleteOutboxItems, saveOutbox} from '../persistence/persistence.thunks';
@@ -119,8 +121,19 @@ export function reapplyOutboxItem(commandId: string): AppThunk {
 export function discardOutboxItem(commandId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const item = selectOutboxItem(getState(), commandId);
-    if (item && requiresUserAction(item)) {
-      await dispatch(deleteOutboxItems([item]));
+    if (!item || !requiresUserAction(item)) {
+      return;
     }
+    // Without this conflict, earlier overlays would show the closed task as open.
+    const isTaskClosed =
+      item.delivery.status === 'conflict' &&
+      !isTaskOpen(item.delivery.serverTask);
+    const obsoleteItems = getState().outbox.filter(
+      ({command, delivery}) =>
+        isTaskClosed &&
+        delivery.status === 'acknowledged' &&
+        getDocumentId(command) === getDocumentId(item.command),
+    );
+    await dispatch(deleteOutboxItems([item, ...obsoleteItems]));
   };
 }

@@ -8,7 +8,7 @@ import {combineUnsubscribes, watchState} from '../watchState';
 import {findMirroredCommandIds} from './findMirroredCommandIds';
 import {itemsUpdated} from './outbox.slice';
 
-export const LISTENER_STALL_TIMEOUT_MS = 10 * SECOND_MS;
+export const LISTENER_STALL_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Changes whenever an acknowledged write may have reached the mirror. */
 const selectReleaseInputs = createSelector(
@@ -37,21 +37,25 @@ export const startOverlayRelease: StoreListener = (store, {clock}) =>
 
     // A write that the listeners do not deliver shows that they have stalled.
     watchState(store, selectOnlineScope, ({depotId}) => {
-      const subscribedAt = clock.getTimeMs();
-      return repeatWithDelay(clock, LISTENER_STALL_TIMEOUT_MS / 2, () => {
-        const hasUndeliveredWrite = store
+      const getAcknowledgedIds = () =>
+        store
           .getState()
-          .outbox.some(
+          .outbox.filter(
             ({command, delivery}) =>
               command.target.depotId === depotId &&
-              delivery.status === 'acknowledged' &&
-              delivery.acknowledgedAt >= subscribedAt &&
-              clock.getTimeMs() - delivery.acknowledgedAt >=
-                LISTENER_STALL_TIMEOUT_MS,
-          );
-        if (hasUndeliveredWrite) {
+              delivery.status === 'acknowledged',
+          )
+          .map(({command}) => command.id);
+      const earlierIds = new Set(getAcknowledgedIds());
+      let awaitedIds = new Set<string>();
+      return repeatWithDelay(clock, LISTENER_STALL_TIMEOUT_MS, () => {
+        const commandIds = getAcknowledgedIds().filter(
+          id => !earlierIds.has(id),
+        );
+        if (commandIds.some(id => awaitedIds.has(id))) {
           store.dispatch(listenerRestartRequested());
         }
+        awaitedIds = new Set(commandIds);
       });
     }),
   );

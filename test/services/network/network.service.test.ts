@@ -21,6 +21,17 @@ describe('createNetworkMonitor', () => {
     expect(listener).toHaveBeenCalledWith(expectedValue);
   });
 
+  it('reports a move from Wi-Fi to cellular as a reconnection', () => {
+    const listener = jest.fn();
+    createNetworkMonitor().watchLink(listener);
+    const [emitState] = NetInfo.addEventListener.mock.lastCall;
+
+    emitState({isConnected: true, type: 'wifi'});
+    emitState({isConnected: true, type: 'cellular'});
+
+    expect(listener.mock.calls.flat()).toEqual([true, false, true]);
+  });
+
   it('disables the reachability probe', () => {
     createNetworkMonitor();
 

@@ -14,7 +14,7 @@ export const common = {
   waitingToSync: 'Waiting to sync',
   loadFailed: 'Could not be loaded.',
   loadsWhenOnline: 'Loads when you are back online.',
-  formerColleague: 'Former colleague',
+  unknownColleague: 'A colleague',
   platform: 'Fleet platform',
   characterCount: '{{length, number}} / {{maxLength, number}}',
   noteTooLong_one: 'Too long. Remove {{count, number}} character.',

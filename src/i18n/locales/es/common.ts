@@ -16,7 +16,7 @@ export const common: Translation['common'] = {
   waitingToSync: 'Pendiente de envío',
   loadFailed: 'No se pudo cargar.',
   loadsWhenOnline: 'Se cargará al recuperar la conexión.',
-  formerColleague: 'Antiguo compañero',
+  unknownColleague: 'Un compañero',
   platform: 'Plataforma de flota',
   characterCount: '{{length, number}} / {{maxLength, number}}',
   noteTooLong_one: 'Demasiado largo. Quita {{count, number}} carácter.',

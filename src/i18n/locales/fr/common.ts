@@ -16,7 +16,7 @@ export const common: Translation['common'] = {
   waitingToSync: 'En attente d’envoi',
   loadFailed: 'Chargement impossible.',
   loadsWhenOnline: 'Se chargera au retour du réseau.',
-  formerColleague: 'Ancien collègue',
+  unknownColleague: 'Un collègue',
   platform: 'Plateforme de flotte',
   characterCount: '{{length, number}} / {{maxLength, number}}',
   noteTooLong_one: 'Trop long. Retirez {{count, number}} caractère.',
