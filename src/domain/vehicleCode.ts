@@ -7,7 +7,7 @@ const NON_ALPHANUMERIC = /[^0-9A-Z\u00c0-\u02af\u0370-\u1fff\u3040-\ud7ff]+/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** A web origin, a host without a scheme, or an app's own scheme. */
 const URL_PREFIX =
-  /^(https?:\/\/[^/?#]*|[\w-]+(\.[\w-]+)+(?=[/?#])|[a-z][\w+.-]*:\/\/)/i;
+  /^(https?:\/\/[^/?#]*|([\w-]+\.)+[a-z]{2,}(?=[/?#])|[a-z][\w+.-]*:\/\/)/i;
 const QUERY_PARAMETER_NAME = /[^/?#&;=]*=/g;
 const URL_DELIMITER = /[/?#&;]/;
 const MAX_URL_FLAG_LENGTH = 2;

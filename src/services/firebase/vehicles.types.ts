@@ -1,13 +1,8 @@
+import type {FleetChanges} from '../../domain/fleetChanges';
 import type {DepotScope} from '../../domain/organization';
 import type {Vehicle} from '../../domain/vehicle';
 import type {Unsubscribe} from '../service.types';
 import type {ApiResult, Observer} from './api.types';
-
-/** The platform's record that a vehicle was deleted or left the depot. */
-export interface VehicleRemoval {
-  vehicleId: string;
-  removedAt: number;
-}
 
 export interface VehiclesApi {
   fetchVehicles(scope: DepotScope): Promise<ApiResult<Vehicle[]>>;
@@ -16,14 +11,16 @@ export interface VehiclesApi {
     branchIds: string[],
     codes: string[],
   ): Promise<ApiResult<Vehicle[]>>;
-  watchChangedVehicles(
+  /** Returns the changes after server time `fromMs`, up to and including `toMs`. */
+  fetchChanges(
     scope: DepotScope,
-    cursorMs: number,
-    observer: Observer<Vehicle[]>,
-  ): Unsubscribe;
-  watchRemovals(
+    fromMs: number,
+    toMs: number,
+  ): Promise<ApiResult<FleetChanges>>;
+  /** Each result holds every change after server time `fromMs`. */
+  watchChanges(
     scope: DepotScope,
-    cursorMs: number,
-    observer: Observer<VehicleRemoval[]>,
+    fromMs: number,
+    observer: Observer<FleetChanges>,
   ): Unsubscribe;
 }

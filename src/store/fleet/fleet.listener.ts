@@ -1,98 +1,130 @@
+import {mergeFleetChanges, type FleetChanges} from '../../domain/fleetChanges';
 import type {DepotScope} from '../../domain/organization';
-import {MINUTE_MS, SECOND_MS} from '../../domain/time';
-import type {ApiFailureReason} from '../../services/firebase/api.types';
-import type {Unsubscribe} from '../../services/service.types';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/time';
+import type {ApiResult} from '../../services/firebase/api.types';
 import {selectOnlineScope} from '../connection/connection.selectors';
 import {handleListenerFailure} from '../connection/connection.thunks';
 import {selectLastContactAt} from '../connection/serverClock.slice';
 import type {AppStore, StoreListener, StoreServices} from '../store.types';
 import {combineUnsubscribes, watchState} from '../watchState';
-import {
-  cursorAdvanced,
-  fleetLoaded,
-  getMirroredVehicle,
-  vehiclesChanged,
-  vehiclesRemoved,
-} from './fleet.slice';
+import {fleetChanged, fleetListenerConfirmed, fleetLoaded} from './fleet.slice';
+import {omitMirroredChanges} from './omitMirroredChanges';
+import {createThrottle} from './throttle';
 
 /** Covers a write that is stamped before a query runs and commits after it. */
 const CURSOR_MARGIN_MS = 10 * SECOND_MS;
-const MAX_CURSOR_AGE_MS = 10 * MINUTE_MS;
+/** An older mirror is replaced, which repairs writes that did not set `updatedAt`. */
+export const MAX_CURSOR_AGE_MS = 6 * HOUR_MS;
+export const MAX_CYCLE_DURATION_MS = 5 * MINUTE_MS;
+/** Each snapshot costs time in proportion to the size of its whole result. */
+export const MAX_LISTENER_RESULT_COUNT = 100;
+export const BATCH_INTERVAL_MS = 200;
 
-function syncDepot(
-  store: AppStore,
+interface SyncCycle {
+  isCursorAdvanceDue(): boolean;
+  stop(): void;
+}
+
+/** Fetches everything up to `cursorMs` by pages, and listens to everything after it. */
+function startSyncCycle(
+  {dispatch, getState}: AppStore,
   {backend, clock}: StoreServices,
   scope: DepotScope,
-): Unsubscribe {
-  const nextCursorMs =
-    (selectLastContactAt(store.getState()) ?? 0) - CURSOR_MARGIN_MS;
-  const onFailure = (reason: ApiFailureReason) =>
-    store.dispatch(handleListenerFailure(reason));
-  let stopListeners: Unsubscribe | undefined;
+  cursorMs: number,
+): SyncCycle {
+  const subscribedAt = clock.getTimeMs();
+  let liveChanges: FleetChanges | null = null;
+  let isFetched = false;
   let isStopped = false;
 
-  function attachListeners(cursorMs: number) {
-    const subscribedAt = clock.getTimeMs();
-    const awaitedListeners = new Set(['changes', 'removals']);
-    function confirmListener(name: string) {
-      if (awaitedListeners.delete(name) && awaitedListeners.size === 0) {
-        store.dispatch(cursorAdvanced({cursorMs: nextCursorMs, subscribedAt}));
-      }
+  const throttle = createThrottle(clock, BATCH_INTERVAL_MS, () => {
+    const {fleet} = getState();
+    if (liveChanges && fleet.cursorMs !== null) {
+      dispatch(fleetChanged(omitMirroredChanges(fleet, liveChanges)));
+      confirmListener();
     }
-    stopListeners = combineUnsubscribes(
-      backend.vehicles.watchChangedVehicles(scope, cursorMs, {
-        onData(vehicles) {
-          const {fleet} = store.getState();
-          store.dispatch(
-            vehiclesChanged(
-              vehicles.filter(
-                vehicle => vehicle !== getMirroredVehicle(fleet, vehicle.id),
-              ),
-            ),
-          );
-          confirmListener('changes');
-        },
-        onFailure,
-      }),
-      backend.vehicles.watchRemovals(scope, cursorMs, {
-        onData(removals) {
-          store.dispatch(vehiclesRemoved(removals));
-          confirmListener('removals');
-        },
-        onFailure,
-      }),
-    );
+  });
+
+  function confirmListener() {
+    const isConfirmed = getState().fleet.subscribedAt === subscribedAt;
+    if (isFetched && liveChanges && !isConfirmed) {
+      dispatch(fleetListenerConfirmed(subscribedAt));
+    }
   }
 
-  async function loadFleet() {
-    const result = await backend.vehicles.fetchVehicles(scope);
+  /** A page can be older than what the listener delivered while it was in flight. */
+  function addLiveChanges(changes: FleetChanges): FleetChanges {
+    return liveChanges ? mergeFleetChanges(changes, liveChanges) : changes;
+  }
+
+  async function applyResponse<Value>(
+    request: Promise<ApiResult<Value>>,
+    applyValue: (value: Value) => void,
+  ) {
+    const result = await request;
     if (isStopped) {
       return;
     }
     if (result.status === 'ok') {
-      store.dispatch(
-        fleetLoaded({vehicles: result.value, cursorMs: nextCursorMs}),
-      );
-      attachListeners(nextCursorMs);
+      isFetched = true;
+      applyValue(result.value);
+      confirmListener();
     } else {
-      onFailure(result.reason);
+      dispatch(handleListenerFailure(result.reason));
     }
   }
 
-  const {cursorMs} = store.getState().fleet;
-  if (cursorMs !== null && nextCursorMs - cursorMs < MAX_CURSOR_AGE_MS) {
-    attachListeners(cursorMs);
+  const unsubscribe = backend.vehicles.watchChanges(scope, cursorMs, {
+    onData(changes) {
+      liveChanges = changes;
+      throttle.requestRun();
+    },
+    onFailure: reason => dispatch(handleListenerFailure(reason)),
+  });
+
+  const fromMs = getState().fleet.cursorMs;
+  if (fromMs === null || cursorMs - fromMs > MAX_CURSOR_AGE_MS) {
+    applyResponse(backend.vehicles.fetchVehicles(scope), vehicles => {
+      const changes = addLiveChanges({vehicles, removedIds: []});
+      dispatch(fleetLoaded({vehicles: changes.vehicles, cursorMs}));
+    });
   } else {
-    loadFleet();
+    const request = backend.vehicles.fetchChanges(scope, fromMs, cursorMs);
+    applyResponse(request, fetchedChanges => {
+      const {fleet} = getState();
+      const changes = omitMirroredChanges(
+        fleet,
+        addLiveChanges(fetchedChanges),
+      );
+      dispatch(fleetChanged({...changes, cursorMs}));
+    });
   }
-  return () => {
-    isStopped = true;
-    stopListeners?.();
+
+  return {
+    isCursorAdvanceDue: () =>
+      isFetched &&
+      ((liveChanges?.vehicles.length ?? 0) > MAX_LISTENER_RESULT_COUNT ||
+        clock.getTimeMs() - subscribedAt >= MAX_CYCLE_DURATION_MS),
+    stop() {
+      isStopped = true;
+      throttle.cancelRun();
+      unsubscribe();
+    },
   };
 }
 
-/** Loads the depot by pages, then listens only to what changed after the cursor. */
+/** Mirrors the active depot. Each cursor comes from the server time in a connection probe. */
 export const startFleetSync: StoreListener = (store, services) =>
-  watchState(store, selectOnlineScope, scope =>
-    syncDepot(store, services, scope),
-  );
+  watchState(store, selectOnlineScope, scope => {
+    let cycle: SyncCycle | undefined;
+    return combineUnsubscribes(
+      watchState(store, selectLastContactAt, serverTimeMs => {
+        if (!cycle || cycle.isCursorAdvanceDue()) {
+          const cursorMs = serverTimeMs - CURSOR_MARGIN_MS;
+          cycle?.stop();
+          cycle = startSyncCycle(store, services, scope, cursorMs);
+        }
+      }),
+      () => cycle?.stop(),
+    );
+  });

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {FleetChanges} from '../../domain/fleetChanges';
 import type {Vehicle} from '../../domain/vehicle';
-import type {VehicleRemoval} from '../../services/firebase/vehicles.types';
 
 export const CHUNK_COUNT = 61;
 
@@ -59,27 +59,26 @@ export const fleetSlice = createSlice({
       state.chunks = buildChunks(payload.vehicles);
       state.cursorMs = payload.cursorMs;
     },
-    vehiclesChanged(state, action: PayloadAction<Vehicle[]>) {
-      for (const vehicle of action.payload) {
+    fleetChanged(
+      state,
+      {payload}: PayloadAction<FleetChanges & {cursorMs?: number}>,
+    ) {
+      for (const vehicleId of payload.removedIds) {
+        delete getChunk(state.chunks, vehicleId)[vehicleId];
+      }
+      for (const vehicle of payload.vehicles) {
         getChunk(state.chunks, vehicle.id)[vehicle.id] = vehicle;
       }
+      state.cursorMs = payload.cursorMs ?? state.cursorMs;
     },
-    vehiclesRemoved(state, action: PayloadAction<VehicleRemoval[]>) {
-      for (const {vehicleId, removedAt} of action.payload) {
-        const chunk = getChunk(state.chunks, vehicleId);
-        if ((chunk[vehicleId]?.updatedAt ?? Infinity) <= removedAt) {
-          delete chunk[vehicleId];
-        }
-      }
-    },
-    cursorAdvanced(
+    fleetListenerConfirmed(
       state,
-      action: PayloadAction<{cursorMs: number; subscribedAt: number}>,
+      {payload: subscribedAt}: PayloadAction<number>,
     ) {
-      Object.assign(state, action.payload);
+      state.subscribedAt = subscribedAt;
     },
   },
 });
 
-export const {fleetLoaded, vehiclesChanged, vehiclesRemoved, cursorAdvanced} =
+export const {fleetLoaded, fleetChanged, fleetListenerConfirmed} =
   fleetSlice.actions;
