@@ -1,5 +1,6 @@
 import {combineSlices, isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
 import {alertsSlice} from './alerts/alerts.slice';
+import {scanBatchSlice} from './bulk/scanBatch.slice';
 import {connectionSlice} from './connection/connection.slice';
 import {serverClockSlice} from './connection/serverClock.slice';
 import {damageSlice} from './damage/damage.slice';
@@ -42,6 +43,7 @@ const reduceSlices = combineSlices(
   permissionsSlice,
   photoUrlsSlice,
   preferencesSlice,
+  scanBatchSlice,
   serverClockSlice,
   sessionSlice,
   taskDraftsSlice,

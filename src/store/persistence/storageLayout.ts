@@ -17,7 +17,12 @@ export const USER_SLICE_NAMES = [
 ] as const;
 
 /** The mirror also holds the `fleet` slice, split into chunks. */
-export const MIRROR_SLICE_NAMES = ['damage', 'kpis', 'tasks'] as const;
+export const MIRROR_SLICE_NAMES = [
+  'damage',
+  'kpis',
+  'scanBatch',
+  'tasks',
+] as const;
 
 export function getUserSlicesPrefix(userId: string): string {
   return `${FORMAT_PREFIX}users/${userId}/slices/`;
