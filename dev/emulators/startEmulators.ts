@@ -51,6 +51,8 @@ export async function startEmulators(
       env: {
         ...process.env,
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        // The emulator starts a process for each concurrent request, 50 by default.
+        FUNCTIONS_EMULATOR_PARALLEL: '3',
         METADATA_SERVER_DETECTION: 'none',
         TMPDIR: temporaryDirectory,
       },
