@@ -4,6 +4,7 @@ export * from './layout/ChipRow';
 export * from './layout/FocusedStatusBar';
 export * from './layout/Grid';
 export * from './layout/Screen';
+export * from './layout/ScreenFooter';
 export * from './layout/ScreenHeader';
 export * from './layout/Section';
 export * from './layout/TabBar';

@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../theme';
+import {useBottomInset} from '../../hooks/useBottomInset';
 
 /** FlashList would otherwise scroll away from the top when a row is inserted there. */
 const CONTENT_POSITION = {disabled: true};
@@ -11,12 +12,13 @@ function RowSeparator() {
 
 /** A FlashList with the screen's padding and the gap between cards. */
 export function CardList<Item>(listProps: FlashListProps<Item>) {
+  const paddingBottom = useBottomInset() + SPACING.lg;
   return (
     <FlashList
       ItemSeparatorComponent={RowSeparator}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, {paddingBottom}]}
       {...listProps}
     />
   );

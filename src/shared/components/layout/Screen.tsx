@@ -1,13 +1,13 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode, type Ref} from 'react';
+import {type ReactNode, type Ref} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   View,
   type ScrollViewProps,
 } from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, SPACING} from '../../../theme';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {ScreenFooter} from './ScreenFooter';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -32,9 +32,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
 
   return (
@@ -54,20 +52,9 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.content, {paddingBottom: contentInset}]}>
-          {children}
-        </View>
+        <View style={styles.content}>{children}</View>
       )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {paddingBottom: Math.max(bottomInset, SPACING.md)},
-          ]}
-        >
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -76,12 +63,4 @@ const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   content: {flex: 1},
   scrollContent: {flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg},
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

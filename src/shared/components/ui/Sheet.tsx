@@ -5,6 +5,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, RADIUS, SPACING} from '../../../theme';
+import {IsInSheetContext} from '../../hooks/useBottomInset';
 import {ToastHost} from '../../toast/ToastHost';
 import {TitleBlock} from '../layout/TitleBlock';
 import {IconButton} from './IconButton';
@@ -32,7 +33,11 @@ interface SheetProps {
  * render a second sheet or dialog inside the first, or swap the content.
  */
 export function Sheet({isVisible, ...sheetProps}: SheetProps) {
-  return isVisible ? <PresentedSheet {...sheetProps} /> : null;
+  return isVisible ? (
+    <IsInSheetContext value>
+      <PresentedSheet {...sheetProps} />
+    </IsInSheetContext>
+  ) : null;
 }
 
 function useSlideOffset() {
