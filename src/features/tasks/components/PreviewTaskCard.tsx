@@ -68,6 +68,7 @@ function TaskSummary({
   const guidedFlow = useGuidedFlow(task);
   const openTaskDetail = useOpenTaskDetail();
   const subtitle = [
+    badges.length === 0 && t('domain.taskStatus.open'),
     ...badges.map(badge => badge.label),
     (!canComplete || badges.length === 0) && assigneeLabel,
     otherTaskCount > 0 && t('tasks.row.moreTasks', {count: otherTaskCount}),
@@ -114,7 +115,7 @@ function TaskSummary({
           variant="tonal"
           size="compact"
           label={guidedFlow?.label ?? t('tasks.action.complete')}
-          icon={guidedFlow ? 'play' : 'checkmark'}
+          icon={guidedFlow ? undefined : 'checkmark'}
           onPress={guidedFlow ? handleGuidedFlowPress : onComplete}
           style={styles.action}
         />
