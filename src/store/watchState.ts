@@ -14,6 +14,8 @@ export function watchState<Value>(
   let currentValue: Value | null | false = null;
   let cleanUp: Unsubscribe | void;
   let isUpdating = false;
+  // Redux still notifies a subscriber that was removed during the current dispatch.
+  let isStopped = false;
 
   function updateEffect() {
     // An effect may dispatch; the loop below handles the nested notification.
@@ -22,7 +24,7 @@ export function watchState<Value>(
     }
     isUpdating = true;
     try {
-      while (currentValue !== selector(store.getState())) {
+      while (!isStopped && currentValue !== selector(store.getState())) {
         cleanUp?.();
         currentValue = selector(store.getState());
         cleanUp =
@@ -38,6 +40,7 @@ export function watchState<Value>(
   const unsubscribe = store.subscribe(updateEffect);
   updateEffect();
   return () => {
+    isStopped = true;
     unsubscribe();
     cleanUp?.();
   };
