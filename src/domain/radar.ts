@@ -9,7 +9,8 @@ const SECTOR_COUNT = 8;
 const SECTOR_DEGREES = 360 / SECTOR_COUNT;
 const SECTOR_HYSTERESIS_DEGREES = 5;
 
-const MIN_RANGE_METERS = 50;
+const MIN_RANGE_METERS = 200;
+const MIN_RANGE_TO_DISTANCE_RATIO = 4;
 const MAX_NEARBY_TARGET_COUNT = 20;
 
 export interface RadarTarget extends RankedTask {
@@ -49,10 +50,10 @@ export function isWithinArrivalRadius(
   return distanceMeters <= radiusMeters + hysteresisMeters;
 }
 
-/** Returns the dial's range: the first doubling that is 1.5 times the distance. */
+/** Returns the dial's range. It changes in steps, so the target visibly approaches. */
 export function getRangeMeters(targetDistanceMeters: number): number {
   let rangeMeters = MIN_RANGE_METERS;
-  while (rangeMeters < targetDistanceMeters * 1.5) {
+  while (rangeMeters < targetDistanceMeters * MIN_RANGE_TO_DISTANCE_RATIO) {
     rangeMeters *= 2;
   }
   return rangeMeters;

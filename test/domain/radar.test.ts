@@ -67,9 +67,10 @@ describe('isWithinArrivalRadius', () => {
 
 describe('getRangeMeters', () => {
   it.each([
-    [0, 50],
-    [120, 200],
-    [500, 800],
+    [0, 200],
+    [120, 800],
+    [200, 800],
+    [500, 3200],
   ])('shows a target at %d m in a range of %d m', (distance, expectedRange) => {
     expect(getRangeMeters(distance)).toBe(expectedRange);
   });

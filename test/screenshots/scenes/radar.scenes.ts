@@ -26,7 +26,7 @@ async function fetchVehicle({admin}: ScenarioContext, code: string) {
   };
 }
 
-scene('tracking', {device: {headingDegrees: 30}}, async context => {
+scene('tracking', {device: {headingDegrees: 320}}, async context => {
   const {page, t, capture, setDevice} = context;
   await openRadar(context);
   await waitForTarget(context);

@@ -12,7 +12,7 @@ import {DIAL_RADIUS, DialFrame, DialLayer} from './DialFrame';
 const ARROW_PATH = 'M0 -52L35 38L0 18L-35 38Z';
 const SECTOR_PATH = `M0 0L-38.6 -143.9A${DIAL_RADIUS} ${DIAL_RADIUS} 0 0 1 38.6 -143.9Z`;
 
-/** Dots are drawn between the arrow and the ticks. */
+/** Dots are drawn between the arrow and the ticks, on a square-root scale. */
 const MIN_DOT_OFFSET = 62;
 const MAX_DOT_OFFSET = 132;
 
@@ -45,7 +45,7 @@ export function RadarDial({
 
   const getDotY = ({distanceMeters}: PolarOffset) =>
     -MIN_DOT_OFFSET -
-    ((MAX_DOT_OFFSET - MIN_DOT_OFFSET) * distanceMeters) / rangeMeters;
+    (MAX_DOT_OFFSET - MIN_DOT_OFFSET) * Math.sqrt(distanceMeters / rangeMeters);
 
   return (
     <DialFrame>

@@ -48,7 +48,7 @@ export const radar = {
     denied: {
       title: 'The radar needs your location',
       message:
-        'It points you to the nearest open task. Your location stays on this phone.',
+        'It points you to the nearest open task. Your operator never sees your location.',
     },
     servicesOff: {
       title: 'Location is switched off',

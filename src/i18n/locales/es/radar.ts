@@ -50,7 +50,7 @@ export const radar: Translation['radar'] = {
     denied: {
       title: 'El radar necesita tu ubicación',
       message:
-        'Te guía a la tarea abierta más cercana. Tu ubicación no sale de este teléfono.',
+        'Te guía a la tarea abierta más cercana. Tu operador nunca ve tu ubicación.',
     },
     servicesOff: {
       title: 'La ubicación está desactivada',

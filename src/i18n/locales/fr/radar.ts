@@ -50,7 +50,7 @@ export const radar: Translation['radar'] = {
     denied: {
       title: 'Le radar a besoin de votre position',
       message:
-        'Il vous guide vers la tâche ouverte la plus proche. Votre position reste sur ce téléphone.',
+        'Il vous guide vers la tâche ouverte la plus proche. Votre opérateur ne voit jamais votre position.',
     },
     servicesOff: {
       title: 'La localisation est désactivée',
