@@ -1,3 +1,98 @@
-export function BulkActionScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Callout,
+  ConfirmDialog,
+  OptionGrid,
+  Screen,
+  ScreenHeader,
+} from '../../../shared/components';
+import type {RootScreenProps} from '../../../shared/navigation.types';
+import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {TaskFields} from '../../tasks/components/TaskFields';
+import {VehicleNotFoundScreen} from '../../vehicles/screens/VehicleNotFoundScreen';
+import {BulkStateFields} from '../components/BulkStateFields';
+import {SkippedVehicles} from '../components/SkippedVehicles';
+import {formatVehicleCodes} from '../formatVehicleCodes';
+import {useBulkAction} from '../hooks/useBulkAction';
+
+export function BulkActionScreen({route}: RootScreenProps<'BulkAction'>) {
+  const {t} = useTranslation();
+  const {
+    vehicles,
+    missingCount,
+    mode,
+    setMode,
+    bulkState,
+    bulkTasks,
+    exitGuard,
+  } = useBulkAction(route.params.vehicleIds);
+  const {form, plan} = bulkTasks;
+
+  if (vehicles.length === 0) {
+    return <VehicleNotFoundScreen />;
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leading="close"
+          title={t('bulk.title', {count: vehicles.length})}
+          subtitle={formatVehicleCodes(vehicles, t)}
+        >
+          <OptionGrid<typeof mode>
+            accessibilityLabel={t('bulk.action')}
+            options={[
+              {value: 'state', label: t('bulk.state.tab')},
+              {value: 'task', label: t('bulk.task.tab')},
+            ]}
+            value={mode}
+            onChange={setMode}
+          />
+        </ScreenHeader>
+      }
+      banner={<OfflineBanner />}
+      footer={
+        mode === 'task' && (
+          <Button
+            label={
+              plan.targets.length > 0
+                ? t('bulk.task.submit', {count: plan.targets.length})
+                : t('bulk.task.nothingToCreate')
+            }
+            isDisabled={plan.targets.length === 0}
+            isLoading={bulkTasks.isSubmitted}
+            onPress={form.submitForm}
+          />
+        )
+      }
+    >
+      {missingCount > 0 && (
+        <Callout
+          icon="help-circle-outline"
+          message={t('bulk.missing', {count: missingCount})}
+        />
+      )}
+      {mode === 'state' ? (
+        <BulkStateFields bulkState={bulkState} />
+      ) : (
+        <TaskFields
+          form={form}
+          vehicleType={bulkTasks.commonVehicleType}
+          categoryNotice={<SkippedVehicles plan={plan} />}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={exitGuard.isConfirming}
+        isDestructive
+        icon="trash-outline"
+        title={t('bulk.discard.title')}
+        message={t('bulk.discard.message')}
+        confirmLabel={t('bulk.discard.confirm')}
+        cancelLabel={t('bulk.discard.cancel')}
+        onConfirm={exitGuard.closeScreen}
+        onCancel={exitGuard.cancelExit}
+      />
+    </Screen>
+  );
 }

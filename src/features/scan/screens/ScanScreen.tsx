@@ -1,3 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Screen} from '../../../shared/components';
+import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {createStyles} from '../../../theme';
+import {CameraProblemNotice} from '../components/CameraProblemNotice';
+import {ScanControls} from '../components/ScanControls';
+import {ScanHeader} from '../components/ScanHeader';
+import {ScanPanel} from '../components/ScanPanel';
+import {ViewfinderFrame} from '../components/ViewfinderFrame';
+import {useScan} from '../hooks/useScan';
+
 export function ScanScreen() {
-  return null;
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {CodeScannerView} = useDependencies().views;
+  const scan = useScan();
+  const {camera, batch, result, typedText} = scan;
+  const isAwaitingScan = result?.type !== 'vehicle' && typedText === '';
+
+  function renderGuidance() {
+    return camera.problem ? (
+      <CameraProblemNotice
+        problem={camera.problem}
+        onResolve={camera.resolveProblem}
+      />
+    ) : (
+      <ViewfinderFrame
+        hint={t(batch.isEnabled ? 'scan.hint.continuous' : 'scan.hint.single')}
+      />
+    );
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <View style={[StyleSheet.absoluteFill, styles.camera]}>
+        {!camera.problem && (
+          <CodeScannerView
+            isActive={camera.isActive}
+            isTorchOn={camera.isTorchOn}
+            onScan={scan.handleFrame}
+            onUnavailable={camera.reportUnavailable}
+          />
+        )}
+      </View>
+      <ScanHeader />
+      <View style={styles.viewfinder}>
+        {isAwaitingScan && renderGuidance()}
+      </View>
+      <ScanControls scan={scan} />
+      <ScanPanel scan={scan} />
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(colors => ({
+  camera: {backgroundColor: colors.headerBackground},
+  viewfinder: {flex: 1, overflow: 'hidden', pointerEvents: 'box-none'},
+}));

@@ -1,1 +1,57 @@
-export const bulk = {};
+export const bulk = {
+  title_one: '{{count, number}} vehicle',
+  title_other: '{{count, number}} vehicles',
+  moreCodes: '{{codes}} and {{remainingCount, number}} more',
+  action: 'Action',
+  missing_one:
+    '{{count, number}} vehicle is no longer in this depot and is left out.',
+  missing_other:
+    '{{count, number}} vehicles are no longer in this depot and are left out.',
+  state: {
+    tab: 'Set state',
+    hint_one: 'One tap sets the state of {{count, number}} vehicle.',
+    hint_other: 'One tap sets the state of {{count, number}} vehicles.',
+    includeRented_one: 'Include {{count, number}} rented vehicle',
+    includeRented_other: 'Include {{count, number}} rented vehicles',
+    allRented:
+      'Every selected vehicle is rented. Include them to change their state.',
+    applied_one: '{{count, number}} vehicle set to {{state}}.',
+    applied_other: '{{count, number}} vehicles set to {{state}}.',
+    excluded_one: '{{count, number}} rented left out.',
+    excluded_other: '{{count, number}} rented left out.',
+    unchanged: 'Nothing to change: the state is already {{state}}.',
+    restored_one: '{{count, number}} vehicle is back to its previous state.',
+    restored_other:
+      '{{count, number}} vehicles are back to their previous states.',
+    superseded_one:
+      'Not undone for {{count, number}} vehicle that has changed since.',
+    superseded_other:
+      'Not undone for {{count, number}} vehicles that have changed since.',
+  },
+  task: {
+    tab: 'Create task',
+    submit_one: 'Create {{count, number}} task',
+    submit_other: 'Create {{count, number}} tasks',
+    nothingToCreate: 'No tasks to create',
+    duplicates_one:
+      'Skipping {{count, number}} that already has this task: {{codes}}',
+    duplicates_other:
+      'Skipping {{count, number}} that already have this task: {{codes}}',
+    inapplicable_one:
+      'Skipping {{count, number}} without a swappable battery: {{codes}}',
+    inapplicable_other:
+      'Skipping {{count, number}} without a swappable battery: {{codes}}',
+    created_one: '{{count, number}} task created.',
+    created_other: '{{count, number}} tasks created.',
+    assigned_one: '{{count, number}} task assigned to {{name}}.',
+    assigned_other: '{{count, number}} tasks assigned to {{name}}.',
+    skipped_one: '{{count, number}} vehicle skipped.',
+    skipped_other: '{{count, number}} vehicles skipped.',
+  },
+  discard: {
+    title: 'Discard your note?',
+    message: 'No task has been created yet.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

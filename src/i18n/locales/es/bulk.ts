@@ -1,3 +1,58 @@
 import type {Translation} from '../en';
 
-export const bulk: Translation['bulk'] = {};
+export const bulk: Translation['bulk'] = {
+  title_one: '{{count, number}} vehículo',
+  title_other: '{{count, number}} vehículos',
+  moreCodes: '{{codes}} y {{remainingCount, number}} más',
+  action: 'Acción',
+  missing_one:
+    '{{count, number}} vehículo ya no está en esta base y queda fuera.',
+  missing_other:
+    '{{count, number}} vehículos ya no están en esta base y quedan fuera.',
+  state: {
+    tab: 'Cambiar estado',
+    hint_one: 'Un toque cambia el estado de {{count, number}} vehículo.',
+    hint_other: 'Un toque cambia el estado de {{count, number}} vehículos.',
+    includeRented_one: 'Incluir {{count, number}} vehículo alquilado',
+    includeRented_other: 'Incluir {{count, number}} vehículos alquilados',
+    allRented:
+      'Todos los vehículos elegidos están alquilados. Inclúyelos para cambiar su estado.',
+    applied_one: '{{count, number}} vehículo pasa a {{state}}.',
+    applied_other: '{{count, number}} vehículos pasan a {{state}}.',
+    excluded_one: '{{count, number}} alquilado excluido.',
+    excluded_other: '{{count, number}} alquilados excluidos.',
+    unchanged: 'Nada que cambiar: el estado ya es {{state}}.',
+    restored_one: '{{count, number}} vehículo vuelve a su estado anterior.',
+    restored_other: '{{count, number}} vehículos vuelven a su estado anterior.',
+    superseded_one:
+      'No se deshizo en {{count, number}} vehículo que cambió después.',
+    superseded_other:
+      'No se deshizo en {{count, number}} vehículos que cambiaron después.',
+  },
+  task: {
+    tab: 'Crear tarea',
+    submit_one: 'Crear {{count, number}} tarea',
+    submit_other: 'Crear {{count, number}} tareas',
+    nothingToCreate: 'No hay tareas que crear',
+    duplicates_one:
+      'Se omite {{count, number}} que ya tiene esta tarea: {{codes}}',
+    duplicates_other:
+      'Se omiten {{count, number}} que ya tienen esta tarea: {{codes}}',
+    inapplicable_one:
+      'Se omite {{count, number}} sin batería extraíble: {{codes}}',
+    inapplicable_other:
+      'Se omiten {{count, number}} sin batería extraíble: {{codes}}',
+    created_one: '{{count, number}} tarea creada.',
+    created_other: '{{count, number}} tareas creadas.',
+    assigned_one: '{{count, number}} tarea asignada a {{name}}.',
+    assigned_other: '{{count, number}} tareas asignadas a {{name}}.',
+    skipped_one: '{{count, number}} vehículo omitido.',
+    skipped_other: '{{count, number}} vehículos omitidos.',
+  },
+  discard: {
+    title: '¿Descartar la nota?',
+    message: 'Aún no se ha creado ninguna tarea.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,3 +1,66 @@
 import type {Translation} from '../en';
 
-export const swap: Translation['swap'] = {};
+export const swap: Translation['swap'] = {
+  steps: {
+    open: '1. Abrir',
+    replace: '2. Cambiar',
+    lock: '3. Bloquear',
+  },
+  notSwappable: {
+    title: 'Esta batería no se puede cambiar',
+    message: 'Es fija. Lleva el vehículo a un cargador.',
+  },
+  assigned: {
+    title: 'Asignado a {{name}}',
+    startedTitle: '{{name}} ya inició este cambio',
+    message:
+      'Solo esa persona puede completarlo. Para hacerlo tú, debe liberarlo o un supervisor debe reasignarlo.',
+    viewTask: 'Ver tarea',
+  },
+  rented: {
+    title: 'Este vehículo está alquilado',
+    message:
+      'El cambio abre el compartimento y luego bloquea el vehículo. Sigue solo si ves que está aparcado.',
+    confirm: 'Sí, cambiar',
+  },
+  notStarted: {
+    title: 'Cambio sin iniciar',
+    message:
+      'Al iniciarlo, la tarea pasa a ser tuya y se abre el compartimento.',
+  },
+  revoked: {
+    title: 'Este cambio ya no es tuyo',
+    message:
+      'Otra persona cerró o asumió la tarea. Cierra el compartimento y bloquea el vehículo antes de irte.',
+  },
+  bay: {
+    open: 'Compartimento abierto',
+    manual: 'Apertura sin confirmar',
+    openAgain: 'Abrir de nuevo',
+  },
+  replace: {
+    title: 'Cambia la batería',
+    message:
+      'Pon una cargada y cierra el compartimento. Al terminar, el vehículo se bloquea.',
+  },
+  openManually: 'Abrir a mano',
+  finishManually: 'Terminar a mano',
+  manualHint: {
+    open: 'También puedes abrir el compartimento, cambiar la batería y terminar a mano.',
+    lock: 'El vehículo puede estar desbloqueado. Asegúralo antes de terminar a mano.',
+  },
+  summary: {
+    title: 'Cambio completado',
+    locked: 'Bloqueado',
+    lockUnconfirmed: 'Bloqueo sin confirmar',
+    checkLock: 'Compruébalo antes de irte.',
+    lockNow: 'Bloquear por Bluetooth',
+    currentState: 'Estado actual',
+    stateNotSaved: 'No se pudo guardar el nuevo estado. Cámbialo en la ficha.',
+    scanNext: 'Escanear el siguiente',
+  },
+  next: {
+    title: 'Siguiente cambio más cercano',
+    none: 'No tienes más cambios pendientes en esta base.',
+  },
+};

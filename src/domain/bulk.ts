@@ -1,0 +1,53 @@
+import type {Task, TaskCategory} from './task';
+import type {Vehicle} from './vehicle';
+import {getVehicleTypeSpec} from './vehicleTypes';
+
+export interface BulkStatePlan {
+  targets: Vehicle[];
+  rentedVehicles: Vehicle[];
+}
+
+export interface BulkTaskPlan {
+  targets: Vehicle[];
+  /** Vehicles that already have an open task of the category. */
+  duplicates: Vehicle[];
+  /** Vehicles of a type to which the category does not apply. */
+  inapplicable: Vehicle[];
+}
+
+export function planBulkState(
+  vehicles: readonly Vehicle[],
+  includesRented: boolean,
+): BulkStatePlan {
+  const isRented = (vehicle: Vehicle) => vehicle.rentalStatus === 'rented';
+  return {
+    targets: vehicles.filter(vehicle => includesRented || !isRented(vehicle)),
+    rentedVehicles: vehicles.filter(isRented),
+  };
+}
+
+/** A null `category`, which is not chosen yet, skips no vehicle. */
+export function planBulkTasks(
+  vehicles: readonly Vehicle[],
+  category: TaskCategory | null,
+  openTasksByVehicleId: ReadonlyMap<string, readonly Task[]>,
+): BulkTaskPlan {
+  const plan: BulkTaskPlan = {targets: [], duplicates: [], inapplicable: []};
+  for (const vehicle of vehicles) {
+    const openTasks = openTasksByVehicleId.get(vehicle.id) ?? [];
+    const {hasSwappableBattery} = getVehicleTypeSpec(vehicle.type);
+    if (category === 'battery_swap' && !hasSwappableBattery) {
+      plan.inapplicable.push(vehicle);
+    } else if (openTasks.some(task => task.category === category)) {
+      plan.duplicates.push(vehicle);
+    } else {
+      plan.targets.push(vehicle);
+    }
+  }
+  return plan;
+}
+
+/** Returns the value that all of `values` share, or undefined. */
+export function getCommonValue<Value>(values: Value[]): Value | undefined {
+  return new Set(values).size === 1 ? values[0] : undefined;
+}

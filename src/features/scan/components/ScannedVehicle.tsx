@@ -1,0 +1,124 @@
+import {useTranslation} from 'react-i18next';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {sortTasksForUser} from '../../../domain/taskOrder';
+import type {Vehicle} from '../../../domain/vehicle';
+import {Button, ButtonRow, ListRow} from '../../../shared/components';
+import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
+import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
+import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
+import type {VehicleProfileTab} from '../../../shared/navigation.types';
+import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
+import {useAppSelector} from '../../../store/hooks';
+import {selectUserId} from '../../../store/session/session.slice';
+import {selectVehicleOpenTasks} from '../../../store/tasks/tasks.selectors';
+import {useServerTime} from '../../../store/useServerTime';
+import {SPACING} from '../../../theme';
+import {LockButton} from '../../lock/components/LockButton';
+import {useSwapPlan} from '../../swap/hooks/useSwapPlan';
+import {PreviewTaskCard} from '../../tasks/components/PreviewTaskCard';
+import {DamageWarning} from '../../vehicles/components/DamageWarning';
+import {LikelyStates} from '../../vehicles/components/LikelyStates';
+import {PreviewHeader} from '../../vehicles/components/PreviewHeader';
+import {TelemetryTiles} from '../../vehicles/components/TelemetryTiles';
+import {useVehicle} from '../../vehicles/hooks/useVehicle';
+
+interface ScannedVehicleProps {
+  vehicleId: string;
+}
+
+interface VehicleSummaryProps {
+  vehicle: Vehicle;
+}
+
+export function ScannedVehicle({vehicleId}: ScannedVehicleProps) {
+  const {t} = useTranslation();
+  const vehicle = useVehicle(vehicleId);
+  const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
+  if (vehicle) {
+    return <VehicleSummary vehicle={vehicle} />;
+  }
+  const textKey = isFleetLoaded ? 'vehicles.notFound' : 'scan.loadingDepot';
+  return (
+    <View style={styles.placeholder}>
+      <ListRow
+        icon={isFleetLoaded ? 'help' : 'cloud-download-outline'}
+        tone="other"
+        title={t(`${textKey}.title`)}
+        subtitle={t(`${textKey}.message`)}
+      />
+    </View>
+  );
+}
+
+function VehicleSummary({vehicle}: VehicleSummaryProps) {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const nowMs = useServerTime();
+  const vehicleId = vehicle.id;
+  const swapPlan = useSwapPlan(vehicle);
+  const userId = useAppSelector(selectUserId);
+  const [firstTask] = sortTasksForUser(
+    useAppSelector(state => selectVehicleOpenTasks(state, vehicleId)),
+    userId,
+  );
+  const isSwappable = swapPlan.type !== 'notSwappable';
+  const isTaskCardRedundant =
+    isSwappable && firstTask?.category === 'battery_swap';
+  useAnnouncement(vehicle.code);
+
+  function openProfile(tab: VehicleProfileTab) {
+    navigation.navigate('VehicleProfile', {vehicleId, tab});
+  }
+
+  return (
+    <View style={styles.summary}>
+      <PreviewHeader vehicle={vehicle} nowMs={nowMs} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.group}
+      >
+        <TelemetryTiles vehicle={vehicle} />
+        <DamageWarning
+          vehicleId={vehicleId}
+          onPress={() => openProfile('VehicleDamage')}
+        />
+        {!isTaskCardRedundant && (
+          <PreviewTaskCard
+            vehicleId={vehicleId}
+            onNavigate={Keyboard.dismiss}
+          />
+        )}
+        <LikelyStates vehicle={vehicle} />
+      </ScrollView>
+      <View style={[styles.group, styles.actions]}>
+        <ButtonRow>
+          <LockButton vehicleId={vehicleId} size="compact" />
+          <Button
+            label={t('vehicles.openProfile')}
+            variant={isSwappable ? 'secondary' : 'primary'}
+            size="compact"
+            onPress={() => openProfile('VehicleState')}
+          />
+        </ButtonRow>
+        {isSwappable && (
+          <Button
+            label={t(
+              swapPlan.type === 'resume'
+                ? 'tasks.action.continueSwap'
+                : 'tasks.action.startSwap',
+            )}
+            icon={TASK_CATEGORY_ICONS.battery_swap}
+            onPress={() => navigation.navigate('BatterySwap', {vehicleId})}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg},
+  summary: {flexShrink: 1, overflow: 'hidden', paddingTop: SPACING.lg},
+  group: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  actions: {paddingTop: SPACING.sm},
+});

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import type {Vehicle} from '../../../domain/vehicle';
+import {Button, Callout, EmptyState} from '../../../shared/components';
+import {LockButton} from '../../lock/components/LockButton';
+import {LockProgressView} from '../../lock/components/LockProgressView';
+import {useActiveSwap, type SwapResult} from '../hooks/useActiveSwap';
+import {ActiveSwapButtons} from './ActiveSwapButtons';
+import {SwapInstructions} from './SwapInstructions';
+import {SwapLayout} from './SwapLayout';
+
+interface ActiveSwapViewProps {
+  vehicle: Vehicle;
+  taskId: string;
+  onFinished(result: SwapResult): void;
+}
+
+export function ActiveSwapView({
+  vehicle,
+  taskId,
+  onFinished,
+}: ActiveSwapViewProps) {
+  const {t} = useTranslation();
+  const swap = useActiveSwap({vehicleId: vehicle.id, taskId, onFinished});
+  const {progress} = swap;
+  const footer = <ActiveSwapButtons swap={swap} />;
+
+  if (swap.isTaskRevoked) {
+    return (
+      <SwapLayout
+        vehicle={vehicle}
+        footer={<LockButton vehicleId={vehicle.id} />}
+      >
+        <EmptyState
+          illustration={{icon: 'git-compare-outline'}}
+          tone="service"
+          title={t('swap.revoked.title')}
+          message={t('swap.revoked.message')}
+        />
+      </SwapLayout>
+    );
+  }
+  if (!progress || progress.status === 'confirmed') {
+    return (
+      <SwapLayout vehicle={vehicle} step="replace" footer={footer}>
+        <SwapInstructions
+          vehicle={vehicle}
+          taskId={taskId}
+          isBayOpen={progress?.action === 'open_battery'}
+          onOpenBay={swap.openBay}
+        />
+      </SwapLayout>
+    );
+  }
+  const step = progress.action === 'lock' ? 'lock' : 'open';
+  return (
+    <SwapLayout vehicle={vehicle} step={step} footer={footer}>
+      <LockProgressView progress={progress} />
+      {progress.status === 'running' && step === 'open' && (
+        <Button
+          label={t('swap.openManually')}
+          icon="hand-right-outline"
+          variant="link"
+          size="compact"
+          onPress={swap.cancelCommand}
+        />
+      )}
+      {progress.status === 'failed' && (
+        <Callout
+          tone="other"
+          icon="hand-right-outline"
+          message={t(`swap.manualHint.${step}`)}
+        />
+      )}
+    </SwapLayout>
+  );
+}
