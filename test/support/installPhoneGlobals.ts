@@ -8,6 +8,12 @@ import {EMULATOR_HOST} from '../../dev/emulators/emulatorPorts';
 export function installPhoneGlobals() {
   XMLHttpRequest.nodejsSet({httpAgent: new Agent({keepAlive: false})});
   globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+    // xhr2 yields no partial response, so WebChannel must long-poll (CI=1). The
+    // emulator loses messages when the SDK detects that and switches mid-stream.
+    open(method, url, ...options) {
+      super.open(method, url.replace('&CI=0&', '&CI=1&'), ...options);
+    }
+
     // xhr2 logs a warning for the empty body that WebChannel passes with GET.
     send(body) {
       super.send(body || null);
