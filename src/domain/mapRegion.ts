@@ -6,9 +6,11 @@ import {
 } from './geo';
 
 /** Leaves room for the controls that cover the edges of the map. */
-const FIT_PADDING_FACTOR = 1.3;
-const STREET_SPAN_DEGREES = 0.002;
-const MIN_DEPOT_SPAN_DEGREES = 0.006;
+const FIT_PADDING_FACTOR = 1.4;
+const TOOLBAR_OFFSET_SHARE = 0.06;
+const SHEET_OFFSET_SHARE = 0.24;
+const STREET_SPAN_DEGREES = 0.003;
+const WALKING_SPAN_DEGREES = 0.006;
 /** A vehicle farther than this many median distances from the centre is an outlier. */
 const OUTLIER_DISTANCE_FACTOR = 6;
 const MIN_OUTLIER_DISTANCE_DEGREES = 0.05;
@@ -37,7 +39,8 @@ function getFittedRegion(
 ): MapRegion {
   const region = getBoundingRegion(positions);
   return {
-    ...region,
+    lat: region.lat + region.latDelta * TOOLBAR_OFFSET_SHARE,
+    lng: region.lng,
     latDelta: Math.max(region.latDelta * FIT_PADDING_FACTOR, minSpanDegrees),
     lngDelta: Math.max(region.lngDelta * FIT_PADDING_FACTOR, minSpanDegrees),
   };
@@ -84,23 +87,29 @@ export function getGeofenceRegion(
 ): MapRegion | null {
   const vertices = geofence.flatMap(({outline}) => outline);
   return vertices.length > 0
-    ? getFittedRegion(vertices, MIN_DEPOT_SPAN_DEGREES)
+    ? getFittedRegion(vertices, WALKING_SPAN_DEGREES)
     : null;
 }
 
 /** Returns the region that shows `positions`, except the outliers. */
 export function getFleetRegion(positions: LatLng[]): MapRegion | null {
   return positions.length > 0
-    ? getFittedRegion(excludeOutliers(positions), MIN_DEPOT_SPAN_DEGREES)
+    ? getFittedRegion(excludeOutliers(positions), WALKING_SPAN_DEGREES)
     : null;
 }
 
+/** Returns the blocks within a short walk of `position`. */
+export function getWalkingRegion(position: LatLng): MapRegion {
+  return getFittedRegion([position], WALKING_SPAN_DEGREES);
+}
+
+/** Returns a street view with `position` in its upper part, above a sheet. */
 export function getStreetRegion({lat, lng}: LatLng): MapRegion {
   return {
-    lat,
+    lat: lat - STREET_SPAN_DEGREES * SHEET_OFFSET_SHARE,
     lng,
     latDelta: STREET_SPAN_DEGREES,
-    lngDelta: STREET_SPAN_DEGREES,
+    lngDelta: STREET_SPAN_DEGREES / 2,
   };
 }
 

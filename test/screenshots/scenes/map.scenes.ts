@@ -54,7 +54,10 @@ scene('search and stack', {}, async ({page, t, capture}) => {
 
   await searchField.fill(SHOWCASE_CODES.stacked);
   await clickButton(page, SHOWCASE_CODES.stacked);
-  await clickButton(page, t('common.close'));
+  await page.getByRole('button', {name: t('vehicles.openProfile')}).waitFor();
+  await capture('map-search-result');
+
+  await page.keyboard.press('Escape');
   await clickButton(page, /^4\d \S+, /);
   await page.getByText(buildCountPattern(t, 'map.list.stackTitle')).waitFor();
   await capture('map-stack');
@@ -90,5 +93,31 @@ scene(
     await setDevice({network: 'offline'});
     await page.getByText(t('map.status.notLoaded.title')).waitFor();
     await capture('map-not-loaded');
+  },
+);
+
+scene(
+  'empty depot',
+  {user: null},
+  async ({page, t, capture, signIn, admin}) => {
+    const depots = admin.firestore.collection('depots');
+    const {docs} = await depots.where('name', '==', 'River North').get();
+    // A branch opens on its first depot by name.
+    await depots.add({...docs[0].data(), name: 'Andersonville'});
+    await signIn('technician');
+    await openMap({page, t});
+    await page.getByText(t('map.status.empty.message')).waitFor();
+    await capture('map-empty');
+  },
+);
+
+scene(
+  'location denied',
+  {device: {locationPermission: 'blocked'}},
+  async ({page, t, capture}) => {
+    await openLoadedMap({page, t});
+    await clickButton(page, t('map.location.center'));
+    await page.getByText(t('map.location.denied.message')).waitFor();
+    await capture('map-location-denied');
   },
 );

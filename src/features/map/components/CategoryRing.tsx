@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {
   STATE_CATEGORIES,
@@ -42,7 +41,7 @@ export function CategoryRing({
   const scale = circumference / totalShare;
 
   return (
-    <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+    <Svg width={size} height={size}>
       <Circle cx={center} cy={center} r={center} fill={colors.surface} />
       {arcs.map(({category, start, share}) => (
         <Circle

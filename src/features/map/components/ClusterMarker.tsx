@@ -50,21 +50,19 @@ function ClusterMarkerContent({cluster, onPress}: ClusterMarkerProps) {
       zIndex={1}
       onPress={() => onPress(cluster.id)}
     >
-      <View style={[styles.centered, styles.marker]}>
-        <View style={[styles.centered, {width: size, height: size}]}>
-          <CategoryRing
-            categoryCounts={categoryCounts}
-            vehicleCount={vehicleCount}
-            size={size}
-          />
-          <AppText
-            variant={digitCount > 3 ? 'label' : 'bodyStrong'}
-            allowFontScaling={false}
-            style={styles.count}
-          >
-            {formatNumber(vehicleCount)}
-          </AppText>
-        </View>
+      <View style={styles.marker}>
+        <CategoryRing
+          categoryCounts={categoryCounts}
+          vehicleCount={vehicleCount}
+          size={size}
+        />
+        <AppText
+          variant={digitCount > 3 ? 'label' : 'bodyStrong'}
+          allowFontScaling={false}
+          style={styles.count}
+        >
+          {formatNumber(vehicleCount)}
+        </AppText>
       </View>
     </MapMarker>
   );
@@ -82,7 +80,11 @@ function arePropsEqual(previous: ClusterMarkerProps, next: ClusterMarkerProps) {
 export const ClusterMarker = memo(ClusterMarkerContent, arePropsEqual);
 
 const styles = StyleSheet.create({
-  marker: {width: MARKER_SIZE, height: MARKER_SIZE},
-  centered: {alignItems: 'center', justifyContent: 'center'},
-  count: {fontFamily: FONT_FAMILY.bold},
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  count: {position: 'absolute', fontFamily: FONT_FAMILY.bold},
 });

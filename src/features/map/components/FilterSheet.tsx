@@ -15,7 +15,7 @@ import {
   Sheet,
   type Option,
 } from '../../../shared/components';
-import {TASK_CATEGORY_ICONS, VEHICLE_TYPE_ICONS} from '../../../shared/icons';
+import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import {useAppSelector} from '../../../store/hooks';
 import {selectMatchCount} from '../../../store/map/map.selectors';
 import {SPACING} from '../../../theme';
@@ -86,7 +86,6 @@ export function FilterSheet({onClose}: FilterSheetProps) {
           {VEHICLE_TYPES.map(type => (
             <Chip
               key={type}
-              icon={VEHICLE_TYPE_ICONS[type]}
               label={t(`domain.vehicleType.${type}`)}
               isSelected={filter.vehicleTypes.includes(type)}
               onPress={() => toggleVehicleType(type)}

@@ -6,6 +6,7 @@ import {searchVehiclesByCode} from '../../../domain/vehicleCode';
 import {CardList, EmptyState} from '../../../shared/components';
 import {selectVehicles} from '../../../store/fleet/fleet.selectors';
 import {useAppSelector} from '../../../store/hooks';
+import {SPACING} from '../../../theme';
 import {VehicleRow} from './VehicleRow';
 
 interface SearchResultsProps {
@@ -57,5 +58,5 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
-  results: {flex: 1, marginTop: 4},
+  results: {flex: 1, marginTop: SPACING.xs},
 });

@@ -17,6 +17,8 @@ interface VehicleListProps {
   onNavigate?(): void;
   header?: ReactElement;
   emptyState?: ReactElement;
+  /** Bottom padding of the parent, which the footer's background covers. */
+  bottomInset?: number;
 }
 
 const getRowKey = (vehicleId: string) => vehicleId;
@@ -28,6 +30,7 @@ export function VehicleList({
   onNavigate,
   header,
   emptyState,
+  bottomInset = 0,
 }: VehicleListProps) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -67,7 +70,15 @@ export function VehicleList({
         ListEmptyComponent={emptyState}
       />
       {(checkedIds || vehicleIds.length > 1) && (
-        <View style={styles.footer}>
+        <View
+          style={[
+            styles.footer,
+            {
+              marginBottom: -bottomInset,
+              paddingBottom: Math.max(bottomInset, SPACING.md),
+            },
+          ]}
+        >
           {checkedIds && (
             <SelectionSummary
               selectedCount={selectedIds.length}
@@ -108,7 +119,7 @@ const useStyles = createStyles(colors => ({
   fill: {flex: 1},
   footer: {
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

@@ -5,6 +5,7 @@ import type {LatLng} from '../../../domain/geo';
 import {
   getExpansionRegion,
   getStreetRegion,
+  getWalkingRegion,
   isInRegion,
   listPositions,
 } from '../../../domain/mapRegion';
@@ -78,8 +79,8 @@ export function useFleetMap() {
     [moveCamera],
   );
 
-  const centerOnPosition = useCallback(
-    (position: LatLng) => moveCamera(getStreetRegion(position)),
+  const centerOnUser = useCallback(
+    (position: LatLng) => moveCamera(getWalkingRegion(position)),
     [moveCamera],
   );
 
@@ -91,10 +92,10 @@ export function useFleetMap() {
       setSheet(position ? null : {kind: 'preview', vehicleId});
       if (position) {
         store.dispatch(revealVehicle(vehicleId));
-        centerOnPosition(position);
+        moveCamera(getStreetRegion(position));
       }
     },
-    [centerOnPosition, store],
+    [moveCamera, store],
   );
   useRequestedVehicle(centerOnVehicle);
 
@@ -123,7 +124,7 @@ export function useFleetMap() {
     openSearchResult,
     openVehicle,
     openCluster,
-    centerOnPosition,
+    centerOnUser,
     openFilter,
     openList: () => setSheet({kind: 'list', vehicles: vehiclesInView}),
     closeSheet,

@@ -69,7 +69,7 @@ function DepotMap() {
               />
             )}
             {status === 'ready' && (
-              <LocationControls onLocated={map.centerOnPosition} />
+              <LocationControls onLocated={map.centerOnUser} />
             )}
           </View>
         </>
