@@ -88,6 +88,21 @@ describe('lock sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not take a double tap on Retry as the confirmation', async () => {
+    const {phone, bluetooth} = await renderLockSheet({rentalStatus: 'rented'});
+    const createLink = jest.spyOn(bluetooth, 'createLink');
+    bluetooth.areVehiclesInRange.set(false);
+    await pressButton('Lock');
+    await pressButton('Lock anyway');
+    await waitUntil(() => createLink.mock.lastCall);
+    phone.device.services.clock.advanceTime(STEP_TIMEOUT_MS);
+
+    fireEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Lock anyway'}));
+
+    expect(screen.getByText('This vehicle is rented.')).toBeOnTheScreen();
+  });
+
   it('sends and logs nothing after Cancel', async () => {
     const {phone, bluetooth, lock} = await renderLockSheet();
     bluetooth.stalledOperation.set('connect');

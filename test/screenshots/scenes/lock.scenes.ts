@@ -102,19 +102,23 @@ scene('ring', {}, async context => {
   });
 });
 
-scene('settings', {}, async context => {
-  const {page, t, setDevice, advanceTime} = context;
-  await page.getByRole('tab', {name: t('common.tabs.settings')}).click();
-  await captureText(context, 'lock-settings', 'lock.settings.keys.valid', {
-    expiry: '',
-  });
+scene(
+  'settings',
+  {device: {notificationsPermission: 'blocked'}},
+  async context => {
+    const {page, t, setDevice, advanceTime} = context;
+    await page.getByRole('tab', {name: t('common.tabs.settings')}).click();
+    await captureText(context, 'lock-settings', 'lock.settings.keys.valid', {
+      expiry: '',
+    });
 
-  await setDevice({network: 'offline', radioStatus: 'off'});
-  await advanceTime(DAY_MS + HOUR_MS);
-  await captureText(
-    context,
-    'lock-settings-expired',
-    'lock.settings.keys.expired',
-    {expiry: ''},
-  );
-});
+    await setDevice({network: 'offline', radioStatus: 'off'});
+    await advanceTime(DAY_MS + HOUR_MS);
+    await captureText(
+      context,
+      'lock-settings-expired',
+      'lock.settings.keys.expired',
+      {expiry: ''},
+    );
+  },
+);

@@ -6,8 +6,8 @@ import {
   type VehicleType,
 } from '../../../domain/vehicleTypes';
 import {Button, ButtonRow} from '../../../shared/components';
-import {LOCK_ACTION_ICONS} from '../../../shared/icons';
 import {SPACING} from '../../../theme';
+import {FILLED_ACTION_ICONS} from '../actionIcons';
 import {LockActionTile} from './LockActionTile';
 
 interface LockActionPickerProps {
@@ -37,7 +37,7 @@ export function LockActionPicker({
       {getVehicleTypeSpec(vehicleType).hasSwappableBattery && (
         <Button
           label={t('lock.actions.open_battery.label')}
-          icon={LOCK_ACTION_ICONS.open_battery}
+          icon={FILLED_ACTION_ICONS.open_battery}
           variant="secondary"
           onPress={() => onSelect('open_battery')}
         />

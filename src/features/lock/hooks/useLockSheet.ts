@@ -4,7 +4,11 @@ import type {Vehicle} from '../../../domain/vehicle';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {selectIsOffline} from '../../../store/connection/connection.slice';
 import {useAppSelector} from '../../../store/hooks';
-import {useLockCommand} from './useLockCommand';
+import {useLockCommand, type LockProgress} from './useLockCommand';
+
+/** In status `rented`, `action` waits for the user's confirmation. */
+export type LockSheetState =
+  LockProgress | {action: LockAction; status: 'rented'};
 
 export function useLockSheet(vehicle: Vehicle) {
   const {haptics} = useDependencies();
@@ -31,15 +35,8 @@ export function useLockSheet(vehicle: Vehicle) {
     }
   }
 
-  return {
-    isOffline,
-    progress,
-    actionToConfirm,
-    requestAction,
-    confirmAction() {
-      if (actionToConfirm) {
-        runAction(actionToConfirm);
-      }
-    },
-  };
+  const state: LockSheetState | null = actionToConfirm
+    ? {action: actionToConfirm, status: 'rented'}
+    : progress;
+  return {state, isOffline, requestAction, runAction};
 }

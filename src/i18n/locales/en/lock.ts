@@ -7,24 +7,28 @@ export const lock = {
     lock: {
       label: 'Lock',
       confirm: 'Lock anyway',
+      title: 'Lock {{code}}',
       running: 'Locking {{code}}',
       confirmed: '{{code}} locked',
     },
     unlock: {
       label: 'Unlock',
       confirm: 'Unlock anyway',
+      title: 'Unlock {{code}}',
       running: 'Unlocking {{code}}',
       confirmed: '{{code}} unlocked',
     },
     open_battery: {
       label: 'Open battery bay',
       confirm: 'Open anyway',
-      running: 'Opening bay of {{code}}',
+      title: 'Open {{code}} bay',
+      running: 'Opening {{code}} bay',
       confirmed: '{{code}} battery bay open',
     },
     ring: {
       label: 'Ring',
       confirm: 'Ring anyway',
+      title: 'Ring {{code}}',
       running: 'Ringing {{code}}',
       confirmed: '{{code}} is ringing',
     },
@@ -59,7 +63,7 @@ export const lock = {
   failures: {
     radioOff: {
       message: 'Bluetooth is off.',
-      hint: 'Turn it on, then retry. It also works in airplane mode.',
+      hint: 'Turn it on, then retry. It also works in airplane\u00A0mode.',
     },
     radioUnsupported: {
       message: 'This phone cannot use Bluetooth locks.',

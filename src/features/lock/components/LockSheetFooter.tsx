@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import type {LockAction} from '../../../domain/lock/lockCommand';
+import {Button, ButtonRow} from '../../../shared/components';
+import type {LockSheetState} from '../hooks/useLockSheet';
+import {usePressGuard} from '../hooks/usePressGuard';
+import {LOCK_FAILURES} from '../lockFailures';
+
+interface LockSheetFooterProps {
+  state: LockSheetState | null;
+  onConfirm(action: LockAction): void;
+  onRetry(action: LockAction): void;
+  onClose(): void;
+}
+
+export function LockSheetFooter({
+  state,
+  onConfirm,
+  onRetry,
+  onClose,
+}: LockSheetFooterProps) {
+  const {t} = useTranslation();
+  const guardPress = usePressGuard();
+
+  if (state?.status === 'confirmed') {
+    return <Button label={t('common.done')} onPress={onClose} />;
+  }
+  const isCancellable =
+    state?.status === 'rented' || state?.status === 'running';
+  return (
+    <ButtonRow>
+      <Button
+        label={t(isCancellable ? 'common.cancel' : 'common.close')}
+        variant="secondary"
+        onPress={guardPress(onClose)}
+      />
+      {state?.status === 'rented' && (
+        <Button
+          label={t(`lock.actions.${state.action}.confirm`)}
+          variant="danger"
+          onPress={guardPress(() => onConfirm(state.action))}
+        />
+      )}
+      {state?.status === 'failed' &&
+        !LOCK_FAILURES[state.reason].isPermanent && (
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            onPress={guardPress(() => onRetry(state.action))}
+          />
+        )}
+    </ButtonRow>
+  );
+}
