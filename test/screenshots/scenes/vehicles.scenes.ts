@@ -42,7 +42,9 @@ scene('unusual telemetry', {}, async context => {
   };
   for (const [name, code] of Object.entries(codeByName)) {
     await capturePreview(context, code, name);
-    await context.page.keyboard.press('Escape');
+    await context.page
+      .getByRole('button', {name: context.t('vehicles.hidePreview')})
+      .click();
   }
 });
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Button} from '../../../shared/components';
+import {Button, IconButton} from '../../../shared/components';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import type {VehicleProfileTab} from '../../../shared/navigation.types';
 import {useServerTime} from '../../../store/useServerTime';
@@ -60,10 +60,19 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
         <VehicleActions vehicleId={vehicleId}>
           <RingButton vehicleId={vehicleId} isIconOnly />
         </VehicleActions>
-        <Button
-          label={t('vehicles.openProfile')}
-          onPress={() => openProfile('VehicleState')}
-        />
+        <View style={styles.buttonRow}>
+          <Button
+            label={t('vehicles.openProfile')}
+            onPress={() => openProfile('VehicleState')}
+            style={styles.profileButton}
+          />
+          <IconButton
+            icon="chevron-down"
+            accessibilityLabel={t('vehicles.hidePreview')}
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        </View>
       </View>
     </View>
   );
@@ -83,4 +92,7 @@ const useStyles = createStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  buttonRow: {flexDirection: 'row', gap: 6},
+  profileButton: {flex: 1},
+  closeButton: {height: 'auto'},
 }));

@@ -12,6 +12,7 @@ export const vehicles = {
   openTasks_one: '{{count, number}} open task',
   openTasks_other: '{{count, number}} open tasks',
   setState: 'Set state',
+  hidePreview: 'Hide preview',
   openProfile: 'Open profile',
   navigate: 'Navigate',
   mapsUnavailable: 'No maps app could be opened. Install one and try again.',

@@ -14,6 +14,7 @@ export const vehicles: Translation['vehicles'] = {
   openTasks_one: '{{count, number}} tarea abierta',
   openTasks_other: '{{count, number}} tareas abiertas',
   setState: 'Cambiar estado',
+  hidePreview: 'Ocultar vista previa',
   openProfile: 'Abrir ficha',
   navigate: 'Ruta',
   mapsUnavailable:

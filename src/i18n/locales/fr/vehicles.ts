@@ -14,6 +14,7 @@ export const vehicles: Translation['vehicles'] = {
   openTasks_one: '{{count, number}} tâche ouverte',
   openTasks_other: '{{count, number}} tâches ouvertes',
   setState: 'Changer l’état',
+  hidePreview: 'Masquer l’aperçu',
   openProfile: 'Ouvrir la fiche',
   navigate: 'Itinéraire',
   mapsUnavailable:
