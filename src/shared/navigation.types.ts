@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {TaskCategory} from '../domain/task';
+import type {Task, TaskCategory} from '../domain/task';
 import type {StateCategory} from '../domain/vehicleState';
 import type {BodyArea, ChecklistItemId} from '../domain/vehicleTypes';
 
@@ -34,7 +34,8 @@ export type RootStackParamList = {
     category?: TaskCategory;
     damageReportId?: string;
   };
-  TaskDetail: {taskId: string};
+  /** A closed task is immutable, so a list that has it passes it and it opens offline. */
+  TaskDetail: {taskId: string; closedTask?: Task};
   Inspection: {taskId: string};
   Radar: undefined;
   ReportDamage: {
