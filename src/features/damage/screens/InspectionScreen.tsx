@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -10,12 +11,15 @@ import {
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import type {RootScreenProps} from '../../../shared/navigation.types';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {CompletionFields} from '../../tasks/components/CompletionFields';
 import {ChecklistRow} from '../components/ChecklistRow';
 import {useInspection} from '../hooks/useInspection';
 
 export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
   const {t} = useTranslation();
-  const inspection = useInspection(route.params.taskId);
+  const {taskId} = route.params;
+  const inspection = useInspection(taskId);
+  const [isImporting, setIsImporting] = useState(false);
   const title = t('domain.taskCategory.inspection');
 
   if (!inspection) {
@@ -61,7 +65,7 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
               ? t('damage.inspection.remaining', {count: remainingCount})
               : t('damage.inspection.complete')
           }
-          isDisabled={remainingCount > 0}
+          isDisabled={remainingCount > 0 || isImporting}
           isLoading={inspection.isCompleting}
           onPress={inspection.completeInspection}
         />
@@ -77,6 +81,7 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
           />
         ))}
       </Section>
+      <CompletionFields taskId={taskId} onBusyChange={setIsImporting} />
     </Screen>
   );
 }
