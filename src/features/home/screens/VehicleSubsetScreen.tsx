@@ -42,6 +42,7 @@ export function VehicleSubsetScreen({route}: RootScreenProps<'VehicleSubset'>) {
     setPreviewVehicleId,
   } = useVehicleSubset(subset);
 
+  const isEmpty = vehicleIds.length === 0;
   const hasChips = subset === 'availability' && isFleetLoaded;
   const hasCount = subset !== 'availability' && isFleetLoaded;
   const subtitle = [
@@ -74,31 +75,36 @@ export function VehicleSubsetScreen({route}: RootScreenProps<'VehicleSubset'>) {
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      banner={<OfflineBanner />}
-      header={
-        <ScreenHeader
-          leading="back"
-          title={getTitle(subset, t)}
-          subtitle={subtitle}
-        >
-          {hasChips && (
-            <AvailabilityChips value={list} onChange={setAvailabilityList} />
-          )}
-        </ScreenHeader>
-      }
-    >
-      <VehicleList
-        key={list}
-        vehicleIds={vehicleIds}
-        emptyState={renderEmptyState()}
-        onVehiclePress={setPreviewVehicleId}
-      />
+    <>
+      <Screen
+        isScrollable={isEmpty}
+        banner={<OfflineBanner />}
+        header={
+          <ScreenHeader
+            leading="back"
+            title={getTitle(subset, t)}
+            subtitle={subtitle}
+          >
+            {hasChips && (
+              <AvailabilityChips value={list} onChange={setAvailabilityList} />
+            )}
+          </ScreenHeader>
+        }
+      >
+        {isEmpty ? (
+          renderEmptyState()
+        ) : (
+          <VehicleList
+            key={list}
+            vehicleIds={vehicleIds}
+            onVehiclePress={setPreviewVehicleId}
+          />
+        )}
+      </Screen>
       <VehiclePreviewSheet
         vehicleId={previewVehicleId}
         onClose={() => setPreviewVehicleId(null)}
       />
-    </Screen>
+    </>
   );
 }
