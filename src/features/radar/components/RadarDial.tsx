@@ -12,9 +12,9 @@ import {DIAL_RADIUS, DialFrame, DialLayer} from './DialFrame';
 const ARROW_PATH = 'M0 -52L35 38L0 18L-35 38Z';
 const SECTOR_PATH = `M0 0L-38.6 -143.9A${DIAL_RADIUS} ${DIAL_RADIUS} 0 0 1 38.6 -143.9Z`;
 
-/** Dots are drawn between the arrow and the ticks, on a square-root scale. */
+/** Dots are drawn between the arrow and the north label, on a square-root scale. */
 const MIN_DOT_OFFSET = 62;
-const MAX_DOT_OFFSET = 132;
+const MAX_DOT_OFFSET = 116;
 
 interface RadarDialProps {
   headingDegrees: SharedValue<number | null>;

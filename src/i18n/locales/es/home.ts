@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const home: Translation['home'] = {
-  updated: 'Actualizado {{time}}',
+  updated: 'Act. {{time}}',
   switchDepot: 'Cambiar de base. {{depot}}, {{caption}}',
   vehicleCount_one: '{{count, number}} vehículo',
   vehicleCount_other: '{{count, number}} vehículos',

@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const home: Translation['home'] = {
-  updated: 'Actualisé {{time}}',
+  updated: 'À jour {{time}}',
   switchDepot: 'Changer de dépôt. {{depot}}, {{caption}}',
   vehicleCount_one: '{{count, number}} véhicule',
   vehicleCount_other: '{{count, number}} véhicules',
@@ -28,7 +28,7 @@ export const home: Translation['home'] = {
   },
   damageReview: {
     none: 'Aucun signalement en attente',
-    oldest: 'depuis {{age}}',
+    oldest: 'depuis\u00A0{{age}}',
   },
   breakdown: {
     title: 'Flotte par état',
