@@ -1,0 +1,135 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {selectActiveDepotId} from '../../../src/store/directory/directory.selectors';
+import {
+  enterText,
+  pressButton,
+  pressTab,
+  renderSignedInApp,
+} from '../../support/renderApp';
+import {UNAVAILABLE} from '../../support/networkProxy';
+import {scanCode} from '../../support/scanScreens';
+import {createTestDepot} from '../../support/testDepot';
+
+async function renderScanner() {
+  const depot = await createTestDepot();
+  const otherDepot = await createTestDepot({
+    name: 'West Loop',
+    branchId: depot.branchId,
+  });
+  await Promise.all([
+    depot.addVehicle({code: 'SC-1042'}),
+    depot.addVehicle({code: 'CR-0031', type: 'car'}),
+    otherDepot.addVehicle({code: 'EB-2001', type: 'ebike'}),
+  ]);
+  const phone = await renderSignedInApp(await depot.addUser());
+  await pressTab('Scan');
+  return {phone, otherDepot};
+}
+
+const findVehicleHeading = (code: string) =>
+  screen.findByRole('heading', {name: code});
+
+describe('scanning one vehicle', () => {
+  it('shows a vehicle once, with its actions, for repeated frames', async () => {
+    const {phone} = await renderScanner();
+
+    await scanCode('https://ride.example/v?code=sc_1042');
+
+    await findVehicleHeading('SC-1042');
+    for (const name of ['Start swap', 'Lock / Unlock', 'Open profile']) {
+      expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+    }
+    expect(screen.getByRole('radio', {name: 'Damaged'})).toBeOnTheScreen();
+    expect(phone.device.playedHaptics).toEqual(['success']);
+  });
+
+  it('offers no swap for a car', async () => {
+    await renderScanner();
+
+    await scanCode('CR-0031');
+
+    await findVehicleHeading('CR-0031');
+    expect(screen.queryByRole('button', {name: 'Start swap'})).toBeNull();
+  });
+
+  it('offers a second vehicle in view instead of replacing the first', async () => {
+    await renderScanner();
+    await scanCode('SC-1042');
+
+    await scanCode('CR-0031');
+
+    expect(await findVehicleHeading('SC-1042')).toBeOnTheScreen();
+    await pressButton('Show CR-0031');
+    expect(await findVehicleHeading('CR-0031')).toBeOnTheScreen();
+  });
+
+  it('finds a typed code however it is cased and spaced', async () => {
+    await renderScanner();
+
+    await enterText('Vehicle code', ' sc 1042');
+    fireEvent(screen.getByLabelText('Vehicle code'), 'submitEditing');
+
+    expect(await findVehicleHeading('SC-1042')).toBeOnTheScreen();
+  });
+
+  it('suggests vehicles for part of a code', async () => {
+    await renderScanner();
+
+    await enterText('Vehicle code', '104');
+    await pressButton(/^SC-1042, Scooter/);
+
+    expect(await findVehicleHeading('SC-1042')).toBeOnTheScreen();
+  });
+});
+
+describe('a code outside the active depot', () => {
+  it('offers the switch, then shows the vehicle', async () => {
+    const {phone, otherDepot} = await renderScanner();
+
+    await scanCode('eb2001');
+    await pressButton('Switch to West Loop');
+
+    await findVehicleHeading('EB-2001');
+    expect(selectActiveDepotId(phone.getState())).toBe(otherDepot.depotId);
+  });
+
+  it.each([
+    ['zz-9', 'No vehicle in your depots has the code ZZ-9.'],
+    ['https://example.com/', 'Not a vehicle code'],
+  ])('explains %s', async (text, expectedMessage) => {
+    await renderScanner();
+
+    await scanCode(text);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('says offline that only this depot was checked, and looks further once online', async () => {
+    const {phone} = await renderScanner();
+    phone.disconnect();
+
+    await scanCode('EB-2001');
+    await screen.findByText(
+      'You are offline, so only this depot could be checked.',
+    );
+    phone.reconnect();
+
+    expect(
+      await screen.findByText('EB-2001 belongs to West Loop'),
+    ).toBeOnTheScreen();
+  });
+
+  it('retries a failed lookup', async () => {
+    const {phone} = await renderScanner();
+    phone.network.setFaultRule(url => url.includes(':runQuery') && UNAVAILABLE);
+    await scanCode('EB-2001');
+    await screen.findByText('Your other depots could not be checked.');
+    phone.network.setFaultRule(null);
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByText('EB-2001 belongs to West Loop'),
+    ).toBeOnTheScreen();
+  });
+});

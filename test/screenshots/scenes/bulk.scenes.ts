@@ -1,0 +1,46 @@
+import {MAIN_BRANCH_ID} from '../../../dev/seed/operators';
+import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {createScanSteps} from '../../browser/scanScreens';
+import {scene} from '../../browser/scenario';
+
+const {available, car, ebike, moped, rented, scooter} = SHOWCASE_CODES;
+const CODES = [scooter, ebike, moped, car, rented, available];
+
+scene(
+  'mixed vehicles',
+  {user: 'supervisor', branchId: MAIN_BRANCH_ID},
+  async phone => {
+    const {page, t, capture} = phone;
+    const {clickButton, clickControl, scanBatch, waitForText} =
+      createScanSteps(phone);
+    await scanBatch(CODES);
+    await capture('bulk-scanned');
+
+    await clickButton('map.list.actOnSelected', {count: CODES.length});
+    await capture('bulk-state');
+
+    await clickControl('radio', 'bulk.task.tab');
+    await clickControl('radio', 'domain.taskCategory.battery_swap');
+    await capture('bulk-task');
+
+    await page
+      .getByRole('textbox', {name: t('tasks.field.note')})
+      .fill('Van 2');
+    await clickButton('common.close');
+    await capture('bulk-discard-note');
+
+    await clickButton('bulk.discard.cancel');
+    await clickControl('radio', 'bulk.state.tab');
+    await clickControl('radio', 'domain.state.in_transit');
+    await waitForText('common.undo');
+    await capture('bulk-undo');
+  },
+);
+
+scene('only rented vehicles', {}, async phone => {
+  const {clickButton, scanBatch} = createScanSteps(phone);
+  await scanBatch([rented]);
+  await phone.setDevice({network: 'offline'});
+  await clickButton('map.list.actOnSelected', {count: 1});
+  await phone.capture('bulk-all-rented');
+});
