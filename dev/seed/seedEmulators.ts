@@ -28,7 +28,7 @@ async function createAccount(
   }
 }
 
-async function writeDocuments(
+export async function writeDocuments(
   firestore: Firestore,
   documents: SeedData['documents'],
 ): Promise<void> {
