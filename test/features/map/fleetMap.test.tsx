@@ -1,8 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {isInRegion} from '../../../src/domain/mapRegion';
+import {FleetMapScreen} from '../../../src/features/map/screens/FleetMapScreen';
 import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {DEPOT_CENTER} from '../../support/builders';
-import {enterText, pressButton} from '../../support/renderApp';
+import {enterText, pressButton, pressControl} from '../../support/renderApp';
 import {createTestDepot} from '../../support/testDepot';
 import {
   addSpacedVehicles,
@@ -163,6 +164,20 @@ describe('fleet map', () => {
 
     await expectMarkers(['SC-2001']);
     expect(isInRegion(position, getMapView().props.region)).toBe(true);
+  });
+
+  it('centres on the vehicle in its route, even one that the filter hides', async () => {
+    const [, {id: vehicleId}] = await addSpacedVehicles(depot, [
+      {code: 'SC-1001', batteryPct: 5},
+      {code: 'SC-1002', batteryPct: 80},
+    ]);
+    await openMap(depot);
+    await pressControl('checkbox', 'Under 20%');
+    const {navigation} = screen.UNSAFE_getByType(FleetMapScreen).props;
+
+    navigation.navigate('Map', {vehicleId});
+
+    await expectMarkers(['SC-1002']);
   });
 
   it('says that a search matches nothing', async () => {

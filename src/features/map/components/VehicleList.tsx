@@ -1,10 +1,10 @@
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_BULK_VEHICLE_COUNT} from '../../../domain/limits';
-import {Button, CardList} from '../../../shared/components';
+import {Button, CardList, ScreenFooter} from '../../../shared/components';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
-import {createStyles, SPACING} from '../../../theme';
+import {SPACING} from '../../../theme';
 import {useVehicleSelection} from '../hooks/useVehicleSelection';
 import {SelectionSummary} from './SelectionSummary';
 import {VehicleRow} from './VehicleRow';
@@ -17,8 +17,6 @@ interface VehicleListProps {
   onNavigate?(): void;
   header?: ReactElement;
   emptyState?: ReactElement;
-  /** Bottom padding of the parent, which the footer's background covers. */
-  bottomInset?: number;
 }
 
 const getRowKey = (vehicleId: string) => vehicleId;
@@ -30,10 +28,8 @@ export function VehicleList({
   onNavigate,
   header,
   emptyState,
-  bottomInset = 0,
 }: VehicleListProps) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useRootNavigation();
   const {checkedIds, selectedIds, toggleVehicle, ...selection} =
     useVehicleSelection(vehicleIds);
@@ -70,15 +66,7 @@ export function VehicleList({
         ListEmptyComponent={emptyState}
       />
       {(checkedIds || vehicleIds.length > 1) && (
-        <View
-          style={[
-            styles.footer,
-            {
-              marginBottom: -bottomInset,
-              paddingBottom: Math.max(bottomInset, SPACING.md),
-            },
-          ]}
-        >
+        <ScreenFooter>
           {checkedIds && (
             <SelectionSummary
               selectedCount={selectedIds.length}
@@ -109,21 +97,14 @@ export function VehicleList({
               />
             )}
           </View>
-        </View>
+        </ScreenFooter>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   fill: {flex: 1},
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   buttons: {flexDirection: 'row', gap: SPACING.sm},
   secondaryButton: {minWidth: 104},
-}));
+});

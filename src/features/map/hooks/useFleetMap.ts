@@ -17,7 +17,6 @@ import {
   selectGeofence,
   selectMapStatus,
 } from '../../../store/map/map.selectors';
-import {revealVehicle} from '../../../store/map/map.thunks';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {useClusters} from './useClusters';
 import {useMapCamera} from './useMapCamera';
@@ -91,7 +90,6 @@ export function useFleetMap() {
       setHighlightedId(vehicleId);
       setSheet(position ? null : {kind: 'preview', vehicleId});
       if (position) {
-        store.dispatch(revealVehicle(vehicleId));
         moveCamera(getStreetRegion(position));
       }
     },

@@ -25,7 +25,11 @@ function DepotMap() {
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
       {map.initialRegion && (
-        <View aria-hidden={isMapCovered} style={StyleSheet.absoluteFill}>
+        <View
+          aria-hidden={isMapCovered}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           <MapView
             ref={map.mapRef}
             initialRegion={map.initialRegion}
