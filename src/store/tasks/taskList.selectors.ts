@@ -68,31 +68,23 @@ function haveEqualLocations(first: LocatedTask[], second: LocatedTask[]) {
   );
 }
 
-/** The result keeps its identity until a task changes or its vehicle moves. */
-function createLocatedTasksSelector(selectTasks: (state: RootState) => Task[]) {
-  return createSelector(
-    [selectTasks, (state: RootState) => state.fleet],
-    (tasks, fleet) =>
-      tasks.map((task): LocatedTask => ({
-        task,
-        position: getMirroredVehicle(fleet, task.vehicleId)?.position ?? null,
-      })),
-    {
-      memoize: lruMemoize,
-      memoizeOptions: {resultEqualityCheck: haveEqualLocations},
-    },
-  );
-}
-
-/** Every open task with its vehicle's position, ignoring the filters. */
-export const selectLocatedTasks = createLocatedTasksSelector(selectOpenTasks);
+/** Keeps its identity until a task changes or its vehicle moves. */
+const selectLocatedTasks = createSelector(
+  [selectFilteredTasks, (state: RootState) => state.fleet],
+  (tasks, fleet) =>
+    tasks.map((task): LocatedTask => ({
+      task,
+      position: getMirroredVehicle(fleet, task.vehicleId)?.position ?? null,
+    })),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: {resultEqualityCheck: haveEqualLocations},
+  },
+);
 
 /** The filtered tasks in list order. Memoized on the identity of `origin`. */
 export const selectSortedTasks = createSelector(
-  [
-    createLocatedTasksSelector(selectFilteredTasks),
-    (_state: RootState, origin: LatLng | null) => origin,
-  ],
+  [selectLocatedTasks, (_state: RootState, origin: LatLng | null) => origin],
   sortTasks,
 );
 

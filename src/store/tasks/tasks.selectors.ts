@@ -2,6 +2,7 @@ import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {TaskUpdateCommand} from '../../domain/command';
 import {groupByVehicleId} from '../../domain/groupByVehicleId';
+import {getDocumentId} from '../../domain/outbox';
 import {isTaskOpen, type Task} from '../../domain/task';
 import {
   buildTaskFromCommand,
@@ -112,6 +113,17 @@ export function selectVehicleTasks(
 
 export function selectTask(state: RootState, taskId: string): Task | undefined {
   return selectTasksById(state)[taskId];
+}
+
+/** True while a conflict blocks the user's later commands on the task. */
+export function selectHasTaskConflict(
+  state: RootState,
+  taskId: string,
+): boolean {
+  return selectOutboxItems(state).some(
+    ({command, delivery}) =>
+      delivery.status === 'conflict' && getDocumentId(command) === taskId,
+  );
 }
 
 export function selectAreTasksLoaded(state: RootState): boolean {

@@ -64,7 +64,7 @@ describe('New task', () => {
       dueAt,
     });
     expect(
-      screen.getByRole('button', {name: /^Repair, Luis Herrera/}),
+      screen.getByRole('button', {name: /^Repair, .*Luis Herrera/}),
     ).toBeVisible();
   });
 

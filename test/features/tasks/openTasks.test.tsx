@@ -1,7 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {HOUR_MS} from '../../../src/domain/time';
 import {ORDER_RELEASE_DELAY_MS} from '../../../src/features/tasks/hooks/useFrozenOrder';
+import * as taskCardModule from '../../../src/features/tasks/components/TaskCard';
+import {openTasksReceived} from '../../../src/store/tasks/tasks.slice';
 import {pressButton, pressControl, pressTab} from '../../support/renderApp';
 import {selectOption} from '../../support/selectOption';
 import {denyWrites, getPositionNorth} from '../../support/taskFixtures';
@@ -168,5 +170,56 @@ describe('Open Tasks during a touch', () => {
     phone.device.services.clock.advanceTime(ORDER_RELEASE_DELAY_MS);
 
     await expectListedCodes(['SC-500', 'SC-300', 'SC-100']);
+  });
+});
+
+describe('Open Tasks rendering', () => {
+  let phone, task, renderSpy;
+
+  beforeEach(async () => {
+    renderSpy = jest.spyOn(taskCardModule, 'TaskCard');
+    task = await addTaskAt(100);
+    await addTaskAt(300);
+    phone = await renderOpenTasks(user);
+    await screen.findByText('300 m');
+  });
+
+  afterEach(() => renderSpy.mockRestore());
+
+  const getRenderedTaskIds = () =>
+    renderSpy.mock.calls.map(([props]) => props.task.id);
+
+  function raisePriority() {
+    const {tasksById, subscribedAt} = phone.getState().tasks;
+    const tasks = Object.values({
+      ...tasksById,
+      [task.id]: {...task, priority: 'high'},
+    });
+    phone.dispatch(openTasksReceived({tasks, subscribedAt}));
+  }
+
+  it('renders only the row of a changed task', () => {
+    renderSpy.mockClear();
+
+    act(raisePriority);
+
+    expect(getRenderedTaskIds()).toEqual([task.id]);
+  });
+
+  it('renders no row for a location fix within 20 m', () => {
+    renderSpy.mockClear();
+
+    act(() => phone.device.services.location.setPosition(getPositionNorth(15)));
+
+    expect(getRenderedTaskIds()).toEqual([]);
+  });
+
+  it('renders no row while the tab is hidden', async () => {
+    await pressTab(/^Settings/);
+    renderSpy.mockClear();
+
+    act(raisePriority);
+
+    expect(getRenderedTaskIds()).toEqual([]);
   });
 });

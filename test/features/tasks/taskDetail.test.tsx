@@ -73,7 +73,7 @@ describe('task detail', () => {
     await pressButton(/^Cleaning, SC-1042, .*unassigned.*No access/);
 
     expect(
-      await screen.findByText(/^No access. Released by Sam Rivera/),
+      await screen.findByText(/^Released: No access\sSam Rivera/),
     ).toBeVisible();
     expect(await readSyncedTask()).toMatchObject({
       status: 'open',
@@ -135,9 +135,9 @@ describe('task detail', () => {
   });
 
   it.each([
-    ['battery_swap', 'scooter', ['Complete', 'Start swap']],
+    ['battery_swap', 'scooter', ['Start', 'Complete', 'Start swap']],
     ['battery_swap', 'car', ['Start', 'Complete']],
-    ['inspection', 'moped', ['Start inspection']],
+    ['inspection', 'moped', ['Start', 'Start inspection']],
   ])('for %s on a %s offers %j', async (category, type, expectedLabels) => {
     await renderDetail({category, vehicleFields: {type}});
 
@@ -160,6 +160,10 @@ describe('task detail after a conflict', () => {
     await writeServerDocument(`tasks/${task.id}`, {priority: 'high'});
     phone.reconnect();
     await screen.findByText('Changed by someone else');
+  });
+
+  it('disables Complete until the conflict is resolved', () => {
+    expect(queryButton('Complete')).toBeDisabled();
   });
 
   it('reapplies the change', async () => {

@@ -1,14 +1,14 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {pressButton} from '../../support/renderApp';
 import {openVehicleTasksTab, renderOpenTasks} from '../../support/taskScreens';
 import {createTestDepot} from '../../support/testDepot';
 
-let phone;
+let depot, vehicle, phone;
 
 beforeEach(async () => {
-  const depot = await createTestDepot();
+  depot = await createTestDepot();
   const user = await depot.addUser();
-  const vehicle = await depot.addVehicle();
+  vehicle = await depot.addVehicle();
   await depot.addTask(vehicle, {category: 'cleaning'});
   await depot.addTask(vehicle, {
     category: 'repair',
@@ -23,8 +23,10 @@ beforeEach(async () => {
 const findRow = name => screen.findByRole('button', {name});
 
 describe('the profile’s Tasks tab', () => {
-  it('opens a closed task with its completion note', async () => {
+  it('opens a closed task that it has listed, even offline', async () => {
     await openVehicleTasksTab();
+    await findRow(/^Repair/);
+    phone.disconnect();
 
     await pressButton(/^Repair, Sam Rivera, .*Completed$/);
 
@@ -32,10 +34,26 @@ describe('the profile’s Tasks tab', () => {
     expect(screen.getByText('Replaced the fender')).toBeVisible();
   });
 
+  it('loads the next page of closed tasks on request', async () => {
+    await Promise.all(
+      Array.from({length: 20}, () =>
+        depot.addTask(vehicle, {category: 'search', status: 'cancelled'}),
+      ),
+    );
+    await openVehicleTasksTab();
+
+    await pressButton('Show earlier tasks');
+    fireEvent.scroll(screen.getByText('Closed'), {
+      nativeEvent: {contentOffset: {x: 0, y: 1600}},
+    });
+
+    expect(await findRow(/^Repair/)).toBeVisible();
+  });
+
   it('shows a task completed offline as waiting to sync, then as completed', async () => {
     phone.disconnect();
     await openVehicleTasksTab();
-    await pressButton(/^Cleaning, unassigned/);
+    await pressButton(/^Cleaning, .*unassigned/);
 
     await pressButton('Complete');
     expect(

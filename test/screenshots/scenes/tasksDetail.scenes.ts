@@ -8,6 +8,7 @@ import {
   openVehicleTasks,
   waitForText,
 } from '../../browser/taskScreens';
+import {openVehiclePreview} from '../../browser/vehicleScreens';
 
 scene('own task', {}, async context => {
   const {page, t, capture, setDevice} = context;
@@ -18,14 +19,6 @@ scene('own task', {}, async context => {
   await getTaskRow(context, 'inspection').click();
   await waitForText(context, t('tasks.field.completedBy'));
   await capture('tasks-detail-inspected');
-  await getButton(context, 'common.back').click();
-
-  await setDevice({network: 'offline'});
-  await getTaskRow(context, 'relocation').click();
-  await waitForText(context, t('tasks.detail.unavailableTitle'));
-  await capture('tasks-detail-offline');
-  await setDevice({network: 'online'});
-  await waitForText(context, t('tasks.field.cancelledBy'));
   await getButton(context, 'common.back').click();
 
   await getTaskRow(context, 'battery_swap').click();
@@ -88,7 +81,25 @@ scene('conflict', {}, async context => {
   await getButton(context, 'outbox.discard').click();
   await context.advanceTime(10_000);
 
-  await ref.update({depotId: 'depot-west-loop', vehicleId: 'other-vehicle'});
+  await ref.update({status: 'in_progress', assigneeId: 'tomasz'});
+  await waitForText(context, t('tasks.detail.started'));
+  await capture('tasks-detail-read-only');
+
+  const stopFailing = await context.failRequests(':batchGet');
+  await ref.update({
+    status: 'open',
+    assigneeId: null,
+    depotId: 'depot-west-loop',
+    vehicleId: 'other-vehicle',
+  });
+  await waitForText(context, t('tasks.detail.failedTitle'));
+  await capture('tasks-detail-failed');
+  await setDevice({network: 'offline'});
+  await waitForText(context, t('tasks.detail.offlineTitle'));
+  await capture('tasks-detail-offline');
+
+  await stopFailing();
+  await setDevice({network: 'online'});
   await getButton(context, 'tasks.detail.switchDepot').waitFor();
   await capture('tasks-detail-other-depot');
 
@@ -97,4 +108,12 @@ scene('conflict', {}, async context => {
   await ref.delete();
   await waitForText(context, t('tasks.detail.notFoundTitle'));
   await capture('tasks-detail-not-found');
+});
+
+scene('preview', {}, async context => {
+  for (const name of ['ebike', 'car'] as const) {
+    await openVehiclePreview(context, SHOWCASE_CODES[name]);
+    await context.capture(`tasks-preview-${name}`);
+    await context.page.keyboard.press('Escape');
+  }
 });

@@ -1,4 +1,4 @@
-import {vehiclesChanged} from '../../../src/store/fleet/fleet.slice';
+import {fleetChanged} from '../../../src/store/fleet/fleet.slice';
 import {taskFiltersChanged} from '../../../src/store/tasks/taskFilters.slice';
 import {
   selectSortedTaskIds,
@@ -27,7 +27,9 @@ beforeEach(() => {
 
 const getSortedIds = () => selectSortedTaskIds(store.getState(), DEPOT_CENTER);
 const changeNearVehicle = changes =>
-  store.dispatch(vehiclesChanged([{...nearVehicle, ...changes}]));
+  store.dispatch(
+    fleetChanged({vehicles: [{...nearVehicle, ...changes}], removedIds: []}),
+  );
 
 describe('the task list', () => {
   it.each([

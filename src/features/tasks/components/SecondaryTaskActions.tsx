@@ -11,20 +11,32 @@ interface SecondaryTaskActionsProps {
   actions: TaskActions;
 }
 
-/** Release, Assign and Cancel, each with its prompt. */
+/** The actions that the footer has no room for, with their prompts. */
 export function SecondaryTaskActions({
   task,
   actions,
 }: SecondaryTaskActionsProps) {
   const {t} = useTranslation();
   const {canAssign, canCancel, canRelease, visiblePrompt} = actions;
-  if (!canRelease && !canAssign && !canCancel) {
+  // Claims the task without opening its guided flow, such as on the way there.
+  const canStart = actions.canStart && actions.guidedFlow !== null;
+  if (!canStart && !canRelease && !canAssign && !canCancel) {
     return null;
   }
 
   return (
     <View>
       <View style={styles.buttons}>
+        {canStart && (
+          <Button
+            label={t('tasks.action.start')}
+            icon="play"
+            variant="secondary"
+            size="compact"
+            onPress={actions.startTask}
+            style={styles.button}
+          />
+        )}
         {canRelease && (
           <Button
             label={t('tasks.action.release')}

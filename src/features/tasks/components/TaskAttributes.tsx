@@ -50,11 +50,12 @@ export function TaskAttributes({task, nowMs}: TaskAttributesProps) {
         <Callout
           icon="return-up-back"
           tone={closure ? 'other' : 'service'}
-          message={t('tasks.detail.released', {
-            reason: t(`domain.releaseReason.${release.reason}`),
-            name: getOperatorName(release.userId),
-            time: formatDateTime(release.at, nowMs),
-          })}
+          message={[
+            t('tasks.detail.released', {
+              reason: t(`domain.releaseReason.${release.reason}`),
+            }),
+            `${getOperatorName(release.userId)} · ${formatDateTime(release.at, nowMs)}`,
+          ].join('\n')}
         />
       )}
       <Grid columnCount={2}>

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isTaskOpen, type Task} from '../../../domain/task';
 import type {Vehicle} from '../../../domain/vehicle';
@@ -26,13 +27,17 @@ export function TaskCard({
   distanceLabel,
   onPress,
 }: TaskCardProps) {
-  const {formatDateTime, formatPercent} = useFormat();
+  const {t} = useTranslation();
+  const {formatAge, formatDateTime, formatPercent} = useFormat();
   const getOperatorName = useOperatorName();
   const {categoryLabel, assigneeLabel, badges} = useTaskLabels(task, nowMs);
   const closure = getTaskClosure(task);
   const batteryPct = vehicle?.batteryPct ?? null;
   const details = [
     vehicle?.code,
+    !vehicle &&
+      !closure &&
+      t('tasks.row.createdAge', {age: formatAge(task.createdAt, nowMs)}),
     batteryPct !== null && formatPercent(batteryPct),
     closure ? getOperatorName(closure.userId) : assigneeLabel,
     closure?.at && formatDateTime(closure.at, nowMs),

@@ -26,7 +26,7 @@ export function TaskDetail({task}: TaskDetailProps) {
   const vehicle = useVehicle(task.vehicleId);
   const actions = useTaskActions(task);
   const [isImportingPhoto, setIsImportingPhoto] = useState(false);
-  const {canComplete} = actions;
+  const {canComplete, hasConflict} = actions;
 
   return (
     <Screen
@@ -40,14 +40,17 @@ export function TaskDetail({task}: TaskDetailProps) {
       banner={<OfflineBanner />}
       footer={
         canComplete && (
-          <TaskDetailFooter actions={actions} isDisabled={isImportingPhoto} />
+          <TaskDetailFooter
+            actions={actions}
+            isDisabled={isImportingPhoto || hasConflict}
+          />
         )
       }
     >
       <BlockedTaskChanges taskId={task.id} nowMs={nowMs} />
       {!canComplete && <ReadOnlyNotice task={task} />}
       <TaskOverview task={task} nowMs={nowMs}>
-        <SecondaryTaskActions task={task} actions={actions} />
+        {!hasConflict && <SecondaryTaskActions task={task} actions={actions} />}
       </TaskOverview>
       {task.damageReportId ? (
         <LinkedReportCard reportId={task.damageReportId} />

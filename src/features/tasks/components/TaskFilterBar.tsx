@@ -66,5 +66,5 @@ export const TaskFilterBar = memo(function FilterBar() {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  category: {flex: 1, maxWidth: 200},
+  category: {flex: 1},
 });

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   EmptyState,
-  LoadError,
   Screen,
   ScreenHeader,
   SkeletonList,
@@ -26,12 +25,22 @@ export function TaskUnavailable({status, onRetry}: TaskUnavailableProps) {
       banner={<OfflineBanner />}
     >
       {status === 'loading' && <SkeletonList rowCount={3} />}
-      {(status === 'offline' || status === 'failed') && (
-        <LoadError
-          title={t('tasks.detail.unavailableTitle')}
-          status={status}
-          onRetry={onRetry}
+      {status === 'offline' && (
+        <EmptyState
+          illustration={{icon: 'cloud-offline-outline'}}
+          tone="other"
+          title={t('tasks.detail.offlineTitle')}
+          message={t('common.loadsWhenOnline')}
         />
+      )}
+      {status === 'failed' && (
+        <EmptyState
+          illustration={{icon: 'alert-circle-outline'}}
+          tone="problem"
+          title={t('tasks.detail.failedTitle')}
+        >
+          <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+        </EmptyState>
       )}
       {status === 'notFound' && (
         <EmptyState

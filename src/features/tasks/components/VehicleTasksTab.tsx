@@ -14,7 +14,6 @@ import {
 } from '../../../shared/components';
 import {useServerTime} from '../../../store/useServerTime';
 import {SPACING} from '../../../theme';
-import {useOpenTaskDetail} from '../hooks/useOpenTaskDetail';
 import {useVehicleTasks} from '../hooks/useVehicleTasks';
 import {TaskCard} from './TaskCard';
 
@@ -30,7 +29,6 @@ interface VehicleTasksTabProps {
 export function VehicleTasksTab({vehicleId}: VehicleTasksTabProps) {
   const {t} = useTranslation();
   const nowMs = useServerTime();
-  const openTaskDetail = useOpenTaskDetail();
   const {openTasks, closedTasks, pageStatus, ...tab} =
     useVehicleTasks(vehicleId);
   const hasClosedSection = closedTasks.length > 0 || pageStatus !== 'ok';
@@ -41,7 +39,7 @@ export function VehicleTasksTab({vehicleId}: VehicleTasksTabProps) {
 
   function renderRow({item: row}: {item: Row}) {
     if (typeof row !== 'string') {
-      return <TaskCard task={row} nowMs={nowMs} onPress={openTaskDetail} />;
+      return <TaskCard task={row} nowMs={nowMs} onPress={tab.openTaskDetail} />;
     }
     return row === 'noOpenTasks' ? (
       <Card>

@@ -12,13 +12,15 @@ export interface UnavailableTask {
 
 /**
  * Returns the task from the mirror, or fetches it when it is closed or in
- * another depot. A task that leaves the mirror stays displayed during the fetch.
+ * another depot. Until the fetch succeeds, it returns the last known version:
+ * the one that left the mirror, or `closedTask`.
  */
 export function useTask(
   taskId: string,
+  closedTask?: Task,
 ): {status: 'ok'; task: Task} | UnavailableTask {
   const mirroredTask = useAppSelector(state => selectTask(state, taskId));
-  const lastMirroredTask = useRetainedValue(mirroredTask);
+  const lastKnownTask = useRetainedValue(mirroredTask) ?? closedTask;
   const isMirrored = mirroredTask !== undefined;
   const request = useRequest(
     useCallback<BackendRequest<Task | null>>(
@@ -34,12 +36,10 @@ export function useTask(
     return {status: 'ok', task: request.value};
   }
   if (
-    lastMirroredTask?.id === taskId &&
-    (isMirrored ||
-      request.status === 'loading' ||
-      !isTaskOpen(lastMirroredTask))
+    lastKnownTask?.id === taskId &&
+    (isMirrored || request.status === 'loading' || !isTaskOpen(lastKnownTask))
   ) {
-    return {status: 'ok', task: lastMirroredTask};
+    return {status: 'ok', task: lastKnownTask};
   }
   const {status, retry} = request;
   const isMissing =

@@ -5,7 +5,8 @@ import type {ReleaseReason, Task} from '../../../domain/task';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {useToast} from '../../../shared/toast/useToast';
 import {useOperatorName} from '../../../store/directory/useOperatorName';
-import {useAppDispatch} from '../../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectHasTaskConflict} from '../../../store/tasks/tasks.selectors';
 import {updateTask} from '../../../store/tasks/tasks.thunks';
 import {useCompleteTask} from './useCompleteTask';
 import {useGuidedFlow} from './useGuidedFlow';
@@ -63,6 +64,7 @@ export function useTaskActions(task: Task) {
   return {
     ...useTaskPermissions(task.id),
     guidedFlow: useGuidedFlow(task),
+    hasConflict: useAppSelector(state => selectHasTaskConflict(state, task.id)),
     visiblePrompt,
     showPrompt: (prompt: Prompt) => setVisiblePrompt(prompt),
     closePrompt: () => setVisiblePrompt(null),

@@ -63,15 +63,21 @@ export function useVehicleTasks(vehicleId: string) {
   const retainedTasks = useRetainedValue(
     pages.status === 'loading' ? undefined : loadedTasks,
   );
+  const closedTasks = mergeTasks(locallyClosedTasks, retainedTasks);
 
   return {
     vehicleType,
     openTasks: sortTasksForUser(tasks.filter(isTaskOpen), userId),
-    closedTasks: mergeTasks(locallyClosedTasks, retainedTasks),
+    closedTasks,
     pageStatus: pages.status,
     hasNextPage: pages.hasNextPage,
     loadNextPage: pages.loadNextPage,
     retryPage: pages.retry,
+    openTaskDetail: (taskId: string) =>
+      navigation.navigate('TaskDetail', {
+        taskId,
+        closedTask: closedTasks.find(({id}) => id === taskId),
+      }),
     openNewTask: () => navigation.navigate('NewTask', {vehicleId}),
   };
 }

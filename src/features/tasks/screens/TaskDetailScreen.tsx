@@ -4,8 +4,8 @@ import {TaskUnavailable} from '../components/TaskUnavailable';
 import {useTask} from '../hooks/useTask';
 
 export function TaskDetailScreen({route}: RootScreenProps<'TaskDetail'>) {
-  const {taskId} = route.params;
-  const result = useTask(taskId);
+  const {taskId, closedTask} = route.params;
+  const result = useTask(taskId, closedTask);
   return result.status === 'ok' ? (
     <TaskDetail key={taskId} task={result.task} />
   ) : (

@@ -33,6 +33,7 @@ export const tasks = {
     overdue: '{{duration}} overdue',
     moreTasks_one: '+{{count, number}}\u00A0task',
     moreTasks_other: '+{{count, number}}\u00A0tasks',
+    createdAge: 'Added {{age}}',
   },
   field: {
     category: 'Category',
@@ -42,7 +43,6 @@ export const tasks = {
     note: 'Note',
     completionNote: 'Completion note',
     photo: 'Photo',
-    inspection: 'Inspection result',
     createdBy: 'Created by',
     completedBy: 'Completed by',
     cancelledBy: 'Cancelled by',
@@ -74,7 +74,7 @@ export const tasks = {
     notFoundTitle: 'Task not found',
     notFoundMessage:
       'It was deleted, or it belongs to a branch that you cannot open.',
-    unavailableTitle: 'This task is not on this phone',
+    offlineTitle: 'This task is not on this phone',
     assignedToOther:
       'Assigned to {{name}}. Only they can start or complete it.',
     startedByOther:
@@ -84,10 +84,11 @@ export const tasks = {
     vehicleMissing: 'The vehicle is not in this depot',
     damageReport: 'Linked damage report',
     completionPlaceholder: 'Optional. What did you do or find?',
-    released: '{{reason}}. Released by {{name}} ({{time}}).',
     unassigned: 'Unassigned',
     notStarted: 'Not started',
     started: 'Working on it',
+    released: 'Released: {{reason}}',
+    failedTitle: 'The task could not be loaded',
   },
   action: {
     start: 'Start',

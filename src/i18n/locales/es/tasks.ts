@@ -38,6 +38,7 @@ export const tasks: Translation['tasks'] = {
     overdue: '{{duration}} de retraso',
     moreTasks_one: '+{{count, number}}\u00A0tarea',
     moreTasks_other: '+{{count, number}}\u00A0tareas',
+    createdAge: 'Añadida {{age}}',
   },
   field: {
     category: 'Categoría',
@@ -47,7 +48,6 @@ export const tasks: Translation['tasks'] = {
     note: 'Nota',
     completionNote: 'Nota de cierre',
     photo: 'Foto',
-    inspection: 'Resultado de la inspección',
     createdBy: 'Creada por',
     completedBy: 'Completada por',
     cancelledBy: 'Cancelada por',
@@ -79,7 +79,7 @@ export const tasks: Translation['tasks'] = {
     notFoundTitle: 'Tarea no encontrada',
     notFoundMessage:
       'Se eliminó o pertenece a una sede a la que no tienes acceso.',
-    unavailableTitle: 'Esta tarea no está en este teléfono',
+    offlineTitle: 'Esta tarea no está en este teléfono',
     assignedToOther:
       'Asignada a {{name}}. Solo esa persona puede iniciarla o completarla.',
     startedByOther:
@@ -90,10 +90,11 @@ export const tasks: Translation['tasks'] = {
     vehicleMissing: 'El vehículo no está en esta base',
     damageReport: 'Parte de daños vinculado',
     completionPlaceholder: 'Opcional. ¿Qué hiciste o encontraste?',
-    released: '{{reason}}. Liberada por {{name}} ({{time}}).',
     unassigned: 'Sin asignar',
     notStarted: 'Sin iniciar',
     started: 'Trabajando en ella',
+    released: 'Liberada: {{reason}}',
+    failedTitle: 'No se pudo cargar la tarea',
   },
   action: {
     start: 'Iniciar',

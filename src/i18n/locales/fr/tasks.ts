@@ -37,6 +37,7 @@ export const tasks: Translation['tasks'] = {
     overdue: '{{duration}} de retard',
     moreTasks_one: '+{{count, number}}\u00A0tâche',
     moreTasks_other: '+{{count, number}}\u00A0tâches',
+    createdAge: 'Ajoutée {{age}}',
   },
   field: {
     category: 'Catégorie',
@@ -46,7 +47,6 @@ export const tasks: Translation['tasks'] = {
     note: 'Note',
     completionNote: 'Note de clôture',
     photo: 'Photo',
-    inspection: 'Résultat de l’inspection',
     createdBy: 'Créée par',
     completedBy: 'Terminée par',
     cancelledBy: 'Annulée par',
@@ -78,7 +78,7 @@ export const tasks: Translation['tasks'] = {
     notFoundTitle: 'Tâche introuvable',
     notFoundMessage:
       'Elle a été supprimée ou appartient à une agence à laquelle vous n’avez pas accès.',
-    unavailableTitle: 'Cette tâche n’est pas sur ce téléphone',
+    offlineTitle: 'Cette tâche n’est pas sur ce téléphone',
     assignedToOther:
       'Attribuée à {{name}}. Seule cette personne peut la démarrer ou la terminer.',
     startedByOther:
@@ -89,10 +89,11 @@ export const tasks: Translation['tasks'] = {
     vehicleMissing: 'Le véhicule n’est pas dans ce dépôt',
     damageReport: 'Signalement de dégât lié',
     completionPlaceholder: 'Facultatif. Qu’avez-vous fait ou constaté\u00A0?',
-    released: '{{reason}}. Libérée par {{name}} ({{time}}).',
     unassigned: 'Non attribuée',
     notStarted: 'Pas encore démarrée',
     started: 'S’en occupe',
+    released: 'Libérée\u00A0: {{reason}}',
+    failedTitle: 'Impossible de charger la tâche',
   },
   action: {
     start: 'Démarrer',
