@@ -89,6 +89,20 @@ describe('an inspection', () => {
     expect(await screen.findByText('Cracked')).toBeOnTheScreen();
   });
 
+  it('passes a failed item only after a confirmation', async () => {
+    await depot.addDamageReport(vehicle, {area: 'deck'});
+    await pressButton('Start inspection');
+    await pressButton('Deck: report damage');
+    await pressButton('It is the same damage');
+
+    await passItem('Deck');
+    await pressButton('Mark as in order');
+
+    expect(
+      screen.getByRole('checkbox', {name: 'Deck: in order'}),
+    ).toBeChecked();
+  });
+
   it('says that its task was cancelled meanwhile', async () => {
     await pressButton('Start inspection');
     await phone.waitUntilSent();

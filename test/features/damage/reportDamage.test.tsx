@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {selectDamageDrafts} from '../../../src/store/damage/damageDrafts.slice';
+import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {readServerDocument, readVehicleDocuments} from '../../support/admin';
 import {countPhotoFiles, saveDamageDraft} from '../../support/damageDrafts';
 import {
@@ -14,7 +15,7 @@ import {
   pressControl,
   renderSignedInApp,
 } from '../../support/renderApp';
-import {createTestDepot, writeServerDocument} from '../../support/testDepot';
+import {createTestDepot} from '../../support/testDepot';
 import {waitUntil} from '../../support/waitUntil';
 
 let depot, vehicle;
@@ -153,12 +154,14 @@ describe('a draft', () => {
     expect(selectDamageDrafts(phone.getState())).toEqual([]);
   });
 
-  it('is kept when its vehicle leaves the depot', async () => {
+  it('is kept when another depot is opened under the form', async () => {
+    const {depotId} = await createTestDepot({
+      branchId: depot.branchId,
+      name: 'West Loop',
+    });
     const phone = await openValidDraft();
 
-    await writeServerDocument(`vehicles/${vehicle.id}`, {
-      depotId: 'another-depot',
-    });
+    await phone.dispatch(switchDepot(depotId));
     await waitUntil(() => !screen.queryByText('Where is it?'));
 
     expect(selectDamageDrafts(phone.getState())).toHaveLength(1);

@@ -106,6 +106,15 @@ describe('a picked photo', () => {
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
   });
 
+  it('is the only one removed by a double tap', async () => {
+    await pickGalleryPhotos(phone, 2);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Remove photo 1'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Remove photo 1'}));
+
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+  });
+
   it('opens in a viewer that steps through the photos', async () => {
     await pickGalleryPhotos(phone, 2);
 

@@ -18,6 +18,7 @@ scene('offline report', {}, async phone => {
   await getButton(phone, 'damage.marker.damaged', {
     area: t('domain.bodyArea.mirrors'),
   }).click();
+  await waitForPhotos(phone, 3);
   await capture('damage-form-already-reported');
   await getButton(phone, 'domain.bodyArea.seat').click();
   await page.getByRole('radio', {name: t('domain.severity.moderate')}).click();

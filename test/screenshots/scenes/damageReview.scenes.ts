@@ -27,6 +27,7 @@ scene('queue', {user: 'supervisor'}, async phone => {
   const {docs} = await admin.firestore
     .collection('damageReports')
     .where('status', '==', 'pending')
+    .where('severity', '!=', null)
     .get();
   await Promise.all(
     docs.map(({ref}) =>

@@ -58,3 +58,27 @@ scene('reports', {}, async phone => {
     .dblclick();
   await capture('damage-viewer-zoomed');
 });
+
+scene('without repair task', {}, async phone => {
+  const {
+    docs: [{ref: reportRef}],
+  } = await phone.admin.firestore
+    .collection('damageReports')
+    .where('vehicleCode', '==', SHOWCASE_CODES.car)
+    .where('status', '==', 'pending')
+    .get();
+  const reviewer = await phone.admin.auth.getUserByEmail('dana@example.com');
+  await openDamageTab(phone, SHOWCASE_CODES.car);
+  await getText(phone, 'damage.status.pending').click();
+  await reportRef.update({
+    status: 'approved',
+    reviewerId: reviewer.uid,
+    reviewedAt: new Date(),
+  });
+  await getButton(phone, 'damage.createRepairTask').waitFor();
+  await waitForPhotos(phone, 1);
+  await phone.capture('damage-report-without-task');
+  await reportRef.delete();
+  await getText(phone, 'damage.detail.notFoundTitle').waitFor();
+  await phone.capture('damage-report-not-found');
+});

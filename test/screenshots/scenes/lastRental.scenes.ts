@@ -15,6 +15,18 @@ scene('with photos', {}, async phone => {
   await phone.setDevice({network: 'online'});
   await waitForPhotos(phone, 2);
   await phone.capture('rental-photos');
+  const {page, t} = phone;
+  const title = await getText(phone, 'photos.lastRental').boundingBox();
+  const y = (title?.y ?? 0) + 50;
+  await page.mouse.move(330, y);
+  await page.mouse.down();
+  await page.mouse.move(200, y, {steps: 8});
+  await page.mouse.up();
+  await phone.capture('rental-photos-swiped');
+  await page.mouse.click(280, y);
+  await page.getByRole('button', {name: t('photos.zoomIn')}).click();
+  await page.getByLabel(t('photos.status.loading')).waitFor({state: 'hidden'});
+  await phone.capture('rental-viewer');
 });
 
 scene('without photos', {}, async phone => {

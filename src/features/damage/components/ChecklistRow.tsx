@@ -1,8 +1,15 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {InspectionResult} from '../../../domain/task';
 import type {ChecklistItem} from '../../../domain/vehicleTypes';
-import {AppText, Card, Icon, Touchable} from '../../../shared/components';
+import {
+  AppText,
+  Card,
+  ConfirmDialog,
+  Icon,
+  Touchable,
+} from '../../../shared/components';
 import {createStyles, SPACING} from '../../../theme';
 
 const RESULT_ICONS = {
@@ -30,12 +37,18 @@ export function ChecklistRow({
 }: ChecklistRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const [isConfirming, setIsConfirming] = useState(false);
   const status = result?.result ?? 'unanswered';
   const isFailed = status === 'failed';
   const name = t(`damage.checklist.${item.id}.name`);
   const hint = t(
     isFailed ? 'damage.inspection.failed' : `damage.checklist.${item.id}.hint`,
   );
+
+  function passItem() {
+    setIsConfirming(false);
+    onPass(item);
+  }
 
   return (
     <Card style={styles.row}>
@@ -44,7 +57,7 @@ export function ChecklistRow({
         aria-checked={status === 'passed'}
         aria-label={t('damage.inspection.pass', {name})}
         accessibilityHint={hint}
-        onPress={() => onPass(item)}
+        onPress={isFailed ? () => setIsConfirming(true) : passItem}
         style={styles.passButton}
       >
         <Icon size={30} {...RESULT_ICONS[status]} />
@@ -84,6 +97,15 @@ export function ChecklistRow({
           {t(isFailed ? 'damage.inspection.view' : 'damage.inspection.damage')}
         </AppText>
       </Touchable>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="checkmark-circle-outline"
+        title={name}
+        message={t('damage.inspection.overrideMessage')}
+        confirmLabel={t('damage.inspection.override')}
+        onConfirm={passItem}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Card>
   );
 }

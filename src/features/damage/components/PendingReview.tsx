@@ -49,31 +49,29 @@ export function PendingReview({
         header={header}
         banner={<OfflineBanner />}
         footer={
-          <>
-            <SwitchCard
-              title={t('damage.createRepairTask')}
-              isOn={createsRepairTask}
-              onChange={setCreatesRepairTask}
+          <ButtonRow>
+            <Button
+              label={t('damage.review.reject')}
+              variant="danger"
+              isDisabled={isDisabled}
+              onPress={() => setSheet('rejection')}
             />
-            <ButtonRow>
-              <Button
-                label={t('damage.review.reject')}
-                variant="danger"
-                isDisabled={isDisabled}
-                onPress={() => setSheet('rejection')}
-              />
-              <Button
-                label={t('damage.review.approve')}
-                isDisabled={isDisabled}
-                onPress={() =>
-                  severity ? approveReport(severity) : setSheet('severity')
-                }
-              />
-            </ButtonRow>
-          </>
+            <Button
+              label={t('damage.review.approve')}
+              isDisabled={isDisabled}
+              onPress={() =>
+                severity ? approveReport(severity) : setSheet('severity')
+              }
+            />
+          </ButtonRow>
         }
       >
         <ReportDetails report={report}>
+          <SwitchCard
+            title={t('damage.createRepairTask')}
+            isOn={createsRepairTask}
+            onChange={setCreatesRepairTask}
+          />
           {severity && (
             <SeverityField isRequired value={severity} onChange={setSeverity} />
           )}

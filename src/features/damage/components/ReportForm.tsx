@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
+import {isSevere, type Severity} from '../../../domain/damageReport';
 import {MAX_REPORT_PHOTO_COUNT} from '../../../domain/limits';
 import type {Vehicle} from '../../../domain/vehicle';
 import {
@@ -39,6 +40,14 @@ export function ReportForm({vehicle, params}: ReportFormProps) {
     if (photos || area) {
       scrollView.current?.scrollTo({y: 0});
     } else if (severity || notes) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
+  function handleSeverityChange(severity: Severity) {
+    form.toggleSeverity(severity);
+    // Reveals the switch that appears below, because it is on by default.
+    if (isSevere(severity) && !isSevere(values.severity)) {
       scrollView.current?.scrollToEnd();
     }
   }
@@ -98,7 +107,7 @@ export function ReportForm({vehicle, params}: ReportFormProps) {
         value={values.severity}
         isRequired={form.isSeverityRequired}
         errorMessage={errors.severity && t('damage.form.severityRequired')}
-        onChange={form.toggleSeverity}
+        onChange={handleSeverityChange}
       />
       {form.canSetDamagedState && (
         <SwitchCard

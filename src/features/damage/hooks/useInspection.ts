@@ -97,6 +97,7 @@ export function useInspection(taskId: string) {
   return {
     vehicle,
     rows,
+    taskNote: task.note,
     answeredCount: results.length,
     isCompleting: submittedTask !== undefined,
     completeInspection,

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  Callout,
   EmptyState,
   ProgressBar,
   Screen,
@@ -71,6 +72,13 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
         />
       }
     >
+      {inspection.taskNote ? (
+        <Callout
+          icon="chatbox-outline"
+          tone="primary"
+          message={inspection.taskNote}
+        />
+      ) : null}
       <Section variant="group" title={t('damage.inspection.instruction')}>
         {rows.map(row => (
           <ChecklistRow

@@ -103,17 +103,21 @@ export function CameraModal({
         </>
       }
     >
-      <PhotoCameraView
-        ref={camera}
-        isActive
-        isTorchOn={isTorchOn}
-        onUnavailable={onUnavailable}
-      />
+      <View style={styles.viewfinder}>
+        <PhotoCameraView
+          ref={camera}
+          isActive
+          isTorchOn={isTorchOn}
+          onUnavailable={onUnavailable}
+        />
+      </View>
     </MediaModal>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  // The photo's own aspect ratio, so that the preview is not cropped.
+  viewfinder: {width: '100%', aspectRatio: 3 / 4, marginVertical: 'auto'},
   controls: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xl},
   side: {flex: 1},
   lastPhoto: {

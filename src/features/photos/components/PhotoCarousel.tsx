@@ -13,6 +13,9 @@ import {PhotoButton} from './PhotoButton';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
 import {PhotoViewer} from './PhotoViewer';
 
+/** Downloads only the visible full-size photo and its neighbours. */
+const FULL_SIZE_WINDOW_SIZE = 3;
+
 interface PhotoCarouselProps {
   photoIds: string[];
   height: number;
@@ -54,6 +57,9 @@ export function PhotoCarousel({
             keyExtractor={source => source.id}
             itemSize={photoWidth + SPACING.sm}
             overscrollEnabled={!thumbnailWidth}
+            renderWindowSize={
+              thumbnailWidth ? undefined : FULL_SIZE_WINDOW_SIZE
+            }
             scrollEnabled={photoCount > 1}
             onConfigurePanGesture={configurePanGesture}
             onScrollStart={() => (isScrolling.current = true)}

@@ -13,6 +13,7 @@ import {
   deleteLocalPhotos,
   importPhoto,
 } from '../../../store/photos/photos.thunks';
+import {useRepeatGuard} from '../../tasks/hooks/useRepeatGuard';
 import {useLocalPhotoSource} from './useLocalPhotoSource';
 
 export interface PhotoPickerProps {
@@ -131,7 +132,8 @@ export function usePhotoPicker({
     capturePhoto,
     openCamera,
     pickFromGallery,
-    removePhoto,
+    // The next photo takes the removed one's position, under the second tap.
+    removePhoto: useRepeatGuard(removePhoto),
     closeCamera: () => setIsCameraOpen(false),
     allowCamera: () => dispatch(requestPermissionOrOpenSettings('camera')),
     handleCameraUnavailable() {

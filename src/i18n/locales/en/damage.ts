@@ -113,7 +113,7 @@ export const damage = {
       wrongVehicle: 'Wrong vehicle',
     },
     allDoneTitle: 'All reports reviewed',
-    allDoneMessage: 'New reports appear here as soon as they arrive.',
+    allDoneMessage: 'New reports appear here as they arrive.',
     supervisorsOnlyTitle: 'For supervisors',
     supervisorsOnlyMessage:
       'You can still read each report on its vehicle’s Damage tab.',
@@ -136,6 +136,9 @@ export const damage = {
     unavailableTitle: 'Inspection not available',
     unavailableMessage:
       'The task was closed or given to someone else, or the vehicle left this depot. Damage you reported is kept.',
+    override: 'Mark as in order',
+    overrideMessage:
+      'You reported damage here. If the item passes anyway, the report stays on the vehicle.',
   },
   checklist: {
     basket: {

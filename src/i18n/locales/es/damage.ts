@@ -139,6 +139,9 @@ export const damage: Translation['damage'] = {
     unavailableTitle: 'Inspección no disponible',
     unavailableMessage:
       'La tarea se cerró o se asignó a otra persona, o el vehículo salió de este depósito. Los daños que notificaste se conservan.',
+    override: 'Marcar como correcto',
+    overrideMessage:
+      'Has notificado un daño aquí. Si el punto se da por correcto, el informe sigue en el vehículo.',
   },
   checklist: {
     basket: {

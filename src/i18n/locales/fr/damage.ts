@@ -141,6 +141,9 @@ export const damage: Translation['damage'] = {
     unavailableTitle: 'Inspection indisponible',
     unavailableMessage:
       'La tâche est close ou confiée à quelqu’un d’autre, ou le véhicule a quitté ce dépôt. Vos signalements sont conservés.',
+    override: 'Marquer comme conforme',
+    overrideMessage:
+      'Vous avez signalé un dommage ici. Si le point est tout de même conforme, le signalement reste sur le véhicule.',
   },
   checklist: {
     basket: {
