@@ -1,5 +1,5 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
-import {DAY_MS, HOUR_MS} from '../../../src/domain/time';
+import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/domain/time';
 import {STEP_TIMEOUT_MS} from '../../../src/services/bluetooth/lockExchange';
 import {openLockSheet, pressSheetButton} from '../../browser/lockSheet';
 import {scene, type ScenarioContext} from '../../browser/scenario';
@@ -71,6 +71,8 @@ scene(
       'lock.failures.radioOff.message',
     );
 
+    // Keeps the next Retry outside the double-tap interval.
+    await advanceTime(SECOND_MS);
     await setDevice({radioStatus: 'on', areVehiclesInRange: false});
     await pressSheetButton(context, 'common.retry');
     await captureText(context, 'lock-scanning', 'lock.steps.scanning.active');

@@ -182,6 +182,22 @@ describe('key refresh', () => {
     expect(await sendLockCommand(phone, vehicle, 'unlock')).toEqual(CONFIRMED);
   });
 
+  it('replaces keys that a vehicle rejected offline, on reconnecting', async () => {
+    const {phone, user, depot, vehicle} = await createLockScenario();
+    const keys = {...(await readStoredKeys(phone)), grant: 'A'.repeat(16)};
+    await writeKeys(phone.device.services, user.id, {[depot.depotId]: keys});
+    phone.disconnect();
+    const outcome = await sendLockCommand(phone, vehicle, 'unlock');
+
+    phone.reconnect();
+    await waitUntil(
+      async () => (await readStoredKeys(phone)).grant !== keys.grant,
+    );
+
+    expect(outcome).toEqual({status: 'failed', reason: 'keyRejected'});
+    expect(await sendLockCommand(phone, vehicle, 'unlock')).toEqual(CONFIRMED);
+  });
+
   it('keeps the stored keys when a refresh fails', async () => {
     const {phone, vehicle} = await createLockScenario();
     phone.network.setFaultRule(failKeyRequests);
