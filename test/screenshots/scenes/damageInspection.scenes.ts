@@ -1,8 +1,11 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
-import {getButton, takePhotos} from '../../browser/damageScreens';
+import {getButton, getText, takePhotos} from '../../browser/damageScreens';
 import type {Phone} from '../../browser/openPhone';
 import {scene} from '../../browser/scenario';
-import {openVehiclePreview} from '../../browser/vehicleScreens';
+import {
+  openVehiclePreview,
+  openVehicleProfile,
+} from '../../browser/vehicleScreens';
 
 const CODES_BY_TYPE = {
   scooter: SHOWCASE_CODES.scooterInspection,
@@ -44,4 +47,14 @@ scene('moped offline', {}, async phone => {
   }
   await getButton(phone, 'photos.gallery').scrollIntoViewIfNeeded();
   await capture('inspection-moped-answered');
+  await getButton(phone, 'damage.inspection.complete').click();
+  await openVehicleProfile(phone, SHOWCASE_CODES.mopedInspection);
+  await page.getByRole('tab', {name: t('vehicles.tabs.tasks')}).click();
+  await getText(phone, 'domain.taskCategory.inspection').click();
+  await getText(
+    phone,
+    'damage.checklist.battery.name',
+  ).scrollIntoViewIfNeeded();
+  await phone.advanceTime(10_000);
+  await capture('inspection-result');
 });

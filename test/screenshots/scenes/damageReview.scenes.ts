@@ -18,6 +18,7 @@ scene('queue', {user: 'supervisor'}, async phone => {
   await getButton(phone, 'damage.review.approveAs.severe').click();
   await getText(phone, 'damage.severityHint.critical').waitFor();
   await waitForPhotos(phone, 1);
+  await phone.advanceTime(5000);
   await capture('damage-review');
   await getButton(phone, 'damage.review.reject').click();
   await getText(phone, 'damage.review.quickReason.unclear').click();
@@ -39,7 +40,6 @@ scene('queue', {user: 'supervisor'}, async phone => {
     ),
   );
   await getButton(phone, 'common.done').waitFor();
-  await phone.advanceTime(10_000);
   await capture('damage-review-decided-by-other');
   await getButton(phone, 'common.done').click();
   await getText(phone, 'damage.review.allDoneTitle').waitFor();

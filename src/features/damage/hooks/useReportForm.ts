@@ -109,7 +109,7 @@ export function useReportForm(
   return {
     values,
     errors: form.submitCount > 0 ? form.errors : {},
-    existingReports,
+    existingReports: existingReports.filter(({id}) => id !== values.reportId),
     canSetDamagedState,
     hasDraft: storedDraft !== undefined,
     isSeverityRequired: isSupervisor,

@@ -39,7 +39,6 @@ export function DamageReviewScreen(props: RootScreenProps<'DamageReview'>) {
             label={t('damage.review.skip')}
             variant="link"
             size="compact"
-            trailingIcon="chevron-forward"
             onPress={openNextReport}
           />
         )

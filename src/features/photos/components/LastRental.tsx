@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import type {Backend} from '../../../services/firebase/backend.types';
 import {Section} from '../../../shared/components';
@@ -9,7 +10,8 @@ import {useServerTime} from '../../../store/useServerTime';
 import {PhotoCarousel} from './PhotoCarousel';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
 
-const PHOTO_WIDTH = 164;
+/** Leaves the edge of a third photo visible. */
+const PHOTO_WIDTH_RATIO = 0.42;
 const PHOTO_HEIGHT = 104;
 
 interface LastRentalProps {
@@ -20,6 +22,7 @@ interface LastRentalProps {
 export function LastRental({vehicle: {id, branchId}}: LastRentalProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
+  const windowWidth = useWindowDimensions().width;
   const nowMs = useServerTime();
   const request = useRequest(
     useCallback(
@@ -45,7 +48,7 @@ export function LastRental({vehicle: {id, branchId}}: LastRentalProps) {
         <PhotoCarousel
           photoIds={rental.photoIds}
           height={PHOTO_HEIGHT}
-          thumbnailWidth={PHOTO_WIDTH}
+          thumbnailWidth={Math.round(windowWidth * PHOTO_WIDTH_RATIO)}
         />
       ) : (
         <PhotoPlaceholder
