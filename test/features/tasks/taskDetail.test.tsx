@@ -126,6 +126,26 @@ describe('task detail', () => {
     expect(queryButton('Complete')).toBeNull();
   });
 
+  it('keeps a typed note readable when the task is cancelled', async () => {
+    await renderDetail();
+    await enterText('Completion note', 'Wiped the deck');
+
+    await writeServerDocument(`tasks/${task.id}`, {status: 'cancelled'});
+
+    expect(await screen.findByText('Your note, not sent')).toBeVisible();
+    expect(screen.getByText('Wiped the deck')).toBeVisible();
+  });
+
+  it('shows the vehicle on the map', async () => {
+    await renderDetail();
+
+    await pressButton('Show on map');
+
+    expect(
+      await screen.findByRole('button', {name: 'Open profile'}),
+    ).toBeOnTheScreen();
+  });
+
   it('reports a task that was deleted', async () => {
     await renderDetail();
 

@@ -114,8 +114,9 @@ function TaskSummary({
         <Button
           variant="tonal"
           size="compact"
-          label={guidedFlow?.label ?? t('tasks.action.complete')}
-          icon={guidedFlow ? undefined : 'checkmark'}
+          label={guidedFlow?.shortLabel ?? t('tasks.action.complete')}
+          accessibilityLabel={guidedFlow?.label}
+          icon={guidedFlow ? 'play' : 'checkmark'}
           onPress={guidedFlow ? handleGuidedFlowPress : onComplete}
           style={styles.action}
         />

@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Task} from '../../../domain/task';
-import {Button, ConfirmDialog} from '../../../shared/components';
+import {
+  Button,
+  ConfirmDialog,
+  type ButtonProps,
+} from '../../../shared/components';
 import type {TaskActions} from '../hooks/useTaskActions';
 import {AssignSheet} from './AssignSheet';
 import {ReleaseSheet} from './ReleaseSheet';
@@ -18,57 +22,54 @@ export function SecondaryTaskActions({
 }: SecondaryTaskActionsProps) {
   const {t} = useTranslation();
   const {canAssign, canCancel, canRelease, visiblePrompt} = actions;
-  // Claims the task without opening its guided flow, such as on the way there.
-  const canStart = actions.canStart && actions.guidedFlow !== null;
-  if (!canStart && !canRelease && !canAssign && !canCancel) {
+  const allButtons: (ButtonProps & {isAllowed: boolean})[] = [
+    {
+      // Claims the task without opening its guided flow, such as on the way there.
+      isAllowed: actions.canStart && actions.guidedFlow !== null,
+      label: t('tasks.action.start'),
+      icon: 'play',
+      onPress: actions.startTask,
+    },
+    {
+      isAllowed: canRelease,
+      label: t('tasks.action.release'),
+      icon: 'return-up-back',
+      onPress: () => actions.showPrompt('release'),
+    },
+    {
+      isAllowed: canAssign,
+      label: t(`tasks.action.${task.assigneeId ? 'reassign' : 'assign'}`),
+      icon: 'person-add-outline',
+      variant: 'tonal',
+      onPress: () => actions.showPrompt('assign'),
+    },
+    {
+      isAllowed: canCancel,
+      label: t('tasks.action.cancel'),
+      icon: 'close',
+      variant: 'danger',
+      onPress: () => actions.showPrompt('cancel'),
+    },
+  ];
+  const buttons = allButtons.flatMap(({isAllowed, ...button}) =>
+    isAllowed ? button : [],
+  );
+  if (buttons.length === 0) {
     return null;
   }
 
   return (
     <View>
       <View style={styles.buttons}>
-        {canStart && (
+        {buttons.map(button => (
           <Button
-            label={t('tasks.action.start')}
-            icon="play"
+            key={button.label}
             variant="secondary"
             size="compact"
-            onPress={actions.startTask}
             style={styles.button}
+            {...button}
           />
-        )}
-        {canRelease && (
-          <Button
-            label={t('tasks.action.release')}
-            icon="return-up-back"
-            variant="secondary"
-            size="compact"
-            onPress={() => actions.showPrompt('release')}
-            style={styles.button}
-          />
-        )}
-        {canAssign && (
-          <Button
-            label={t(
-              task.assigneeId ? 'tasks.action.reassign' : 'tasks.action.assign',
-            )}
-            icon="person-add-outline"
-            variant="tonal"
-            size="compact"
-            onPress={() => actions.showPrompt('assign')}
-            style={styles.button}
-          />
-        )}
-        {canCancel && (
-          <Button
-            label={t('tasks.action.cancel')}
-            icon="close"
-            variant="danger"
-            size="compact"
-            onPress={() => actions.showPrompt('cancel')}
-            style={styles.button}
-          />
-        )}
+        ))}
       </View>
       {canRelease && visiblePrompt === 'release' && (
         <ReleaseSheet

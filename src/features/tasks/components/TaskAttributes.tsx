@@ -37,12 +37,10 @@ interface TaskAttributesProps {
 
 export function TaskAttributes({task, nowMs}: TaskAttributesProps) {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
+  const {formatDateTime, formatShortDateTime} = useFormat();
   const getOperatorName = useOperatorName();
-  const {assigneeId, release, status} = task;
+  const {assigneeId, dueAt, release, status} = task;
   const closure = getTaskClosure(task);
-  const formatOptionalTime = (timeMs: number | null) =>
-    timeMs === null ? undefined : formatDateTime(timeMs, nowMs);
 
   return (
     <>
@@ -65,7 +63,11 @@ export function TaskAttributes({task, nowMs}: TaskAttributesProps) {
         />
         <Attribute
           label={t('tasks.field.due')}
-          value={formatOptionalTime(task.dueAt) ?? t('tasks.form.noDueTime')}
+          value={
+            dueAt === null
+              ? t('tasks.form.noDueTime')
+              : formatShortDateTime(dueAt, nowMs)
+          }
         />
         <Attribute
           label={t('tasks.field.createdBy')}
@@ -80,7 +82,7 @@ export function TaskAttributes({task, nowMs}: TaskAttributesProps) {
                 : 'tasks.field.cancelledBy',
             )}
             value={getOperatorName(closure.userId)}
-            detail={formatOptionalTime(closure.at)}
+            detail={formatDateTime(closure.at, nowMs)}
           />
         ) : (
           <Attribute

@@ -40,7 +40,7 @@ export function TaskCard({
       t('tasks.row.createdAge', {age: formatAge(task.createdAt, nowMs)}),
     batteryPct !== null && formatPercent(batteryPct),
     closure ? getOperatorName(closure.userId) : assigneeLabel,
-    closure?.at && formatDateTime(closure.at, nowMs),
+    closure && formatDateTime(closure.at, nowMs),
   ].filter(Boolean);
   const note = vehicle ? '' : (task.completionNote ?? task.note);
   const accessibilityLabel = [

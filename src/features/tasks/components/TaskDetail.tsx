@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Task} from '../../../domain/task';
-import {Screen, ScreenHeader} from '../../../shared/components';
+import {Button, Screen, ScreenHeader} from '../../../shared/components';
 import {useServerTime} from '../../../store/useServerTime';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
 import {useVehicle} from '../../vehicles/hooks/useVehicle';
@@ -35,6 +35,17 @@ export function TaskDetail({task}: TaskDetailProps) {
           leading="back"
           title={t('tasks.detail.title')}
           subtitle={vehicle?.code}
+          actions={
+            vehicle?.position && (
+              <Button
+                label={t('tasks.action.showOnMap')}
+                icon="map-outline"
+                variant="secondary"
+                size="compact"
+                onPress={actions.showOnMap}
+              />
+            )
+          }
         />
       }
       banner={<OfflineBanner />}

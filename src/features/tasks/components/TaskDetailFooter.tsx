@@ -19,7 +19,7 @@ export function TaskDetailFooter({actions, isDisabled}: TaskDetailFooterProps) {
           label={t(canStart ? 'tasks.action.start' : 'tasks.action.started')}
           icon="play"
           variant="secondary"
-          isDisabled={!canStart}
+          isDisabled={isDisabled || !canStart}
           onPress={actions.startTask}
         />
       )}

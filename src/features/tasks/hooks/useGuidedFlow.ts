@@ -8,6 +8,7 @@ import {updateTask} from '../../../store/tasks/tasks.thunks';
 
 interface GuidedFlow {
   label: string;
+  shortLabel: string;
   /** True when the task cannot be completed outside the flow. */
   isRequired: boolean;
   openScreen(): void;
@@ -30,6 +31,7 @@ export function useGuidedFlow(task: Task): GuidedFlow | null {
   if (category === 'inspection') {
     return {
       label: t(`tasks.action.${verb}Inspection`),
+      shortLabel: t(`tasks.shortAction.${verb}Inspection`),
       isRequired: true,
       openScreen() {
         dispatch(updateTask(taskId, {type: 'start'}));
@@ -43,6 +45,7 @@ export function useGuidedFlow(task: Task): GuidedFlow | null {
   ) {
     return {
       label: t(`tasks.action.${verb}Swap`),
+      shortLabel: t(`tasks.shortAction.${verb}Swap`),
       isRequired: false,
       openScreen: () => navigation.navigate('BatterySwap', {vehicleId}),
     };

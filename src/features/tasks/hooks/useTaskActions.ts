@@ -76,5 +76,10 @@ export function useTaskActions(task: Task) {
       ),
     assignTask,
     releaseTask,
+    showOnMap: () =>
+      navigation.popTo('Main', {
+        screen: 'Map',
+        params: {vehicleId: task.vehicleId},
+      }),
   };
 }

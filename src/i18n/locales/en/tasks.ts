@@ -46,6 +46,7 @@ export const tasks = {
     createdBy: 'Created by',
     completedBy: 'Completed by',
     cancelledBy: 'Cancelled by',
+    unsentNote: 'Your note, not sent',
   },
   form: {
     title: 'New task',
@@ -102,6 +103,7 @@ export const tasks = {
     reassign: 'Reassign',
     cancel: 'Cancel task',
     started: 'Started',
+    showOnMap: 'Show on map',
   },
   release: {
     title: 'Why release it?',
@@ -140,5 +142,11 @@ export const tasks = {
     severeDamage: 'severe damage is not repaired',
     unreviewedDamage: 'a damage report awaits review',
     openTask: 'another task is open ({{category}})',
+  },
+  shortAction: {
+    startSwap: 'Start swap',
+    continueSwap: 'Continue',
+    startInspection: 'Inspect',
+    continueInspection: 'Continue',
   },
 };

@@ -51,6 +51,7 @@ export const tasks: Translation['tasks'] = {
     createdBy: 'Creada por',
     completedBy: 'Completada por',
     cancelledBy: 'Cancelada por',
+    unsentNote: 'Tu nota, sin enviar',
   },
   form: {
     title: 'Nueva tarea',
@@ -108,6 +109,7 @@ export const tasks: Translation['tasks'] = {
     reassign: 'Reasignar',
     cancel: 'Cancelar tarea',
     started: 'Iniciada',
+    showOnMap: 'Ver en el mapa',
   },
   release: {
     title: '¿Por qué la liberas?',
@@ -146,5 +148,11 @@ export const tasks: Translation['tasks'] = {
     severeDamage: 'hay daños graves sin reparar',
     unreviewedDamage: 'hay un parte de daños sin revisar',
     openTask: 'hay otra tarea abierta ({{category}})',
+  },
+  shortAction: {
+    startSwap: 'Cambiar',
+    continueSwap: 'Seguir',
+    startInspection: 'Iniciar',
+    continueInspection: 'Seguir',
   },
 };

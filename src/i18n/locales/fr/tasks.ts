@@ -50,6 +50,7 @@ export const tasks: Translation['tasks'] = {
     createdBy: 'Créée par',
     completedBy: 'Terminée par',
     cancelledBy: 'Annulée par',
+    unsentNote: 'Votre note, non envoyée',
   },
   form: {
     title: 'Nouvelle tâche',
@@ -87,10 +88,10 @@ export const tasks: Translation['tasks'] = {
       'Cette tâche est à {{depot}}. Changez de dépôt pour la traiter.',
     switchDepot: 'Changer',
     vehicleMissing: 'Le véhicule n’est pas dans ce dépôt',
-    damageReport: 'Signalement de dégât lié',
+    damageReport: 'Signalement de dommage lié',
     completionPlaceholder: 'Facultatif. Qu’avez-vous fait ou constaté\u00A0?',
     unassigned: 'Non attribuée',
-    notStarted: 'Pas encore démarrée',
+    notStarted: 'Non démarrée',
     started: 'S’en occupe',
     released: 'Libérée\u00A0: {{reason}}',
     failedTitle: 'Impossible de charger la tâche',
@@ -107,6 +108,7 @@ export const tasks: Translation['tasks'] = {
     reassign: 'Réattribuer',
     cancel: 'Annuler la tâche',
     started: 'Démarrée',
+    showOnMap: 'Voir sur la carte',
   },
   release: {
     title: 'Pourquoi la libérer\u00A0?',
@@ -135,7 +137,7 @@ export const tasks: Translation['tasks'] = {
     unassigned: 'Toute l’équipe peut prendre cette tâche.',
     cancelled: 'Tâche annulée.',
     setState: 'Mettre {{state}}',
-    stateWithheld: 'Le véhicule ne passe pas à {{state}}\u00A0: {{reason}}.',
+    stateWithheld: 'Véhicule non mis {{state}}\u00A0: {{reason}}.',
     noteTooLong:
       'Tâche non terminée\u00A0: sa note de clôture est trop longue.',
     started: 'Tâche démarrée.',
@@ -143,8 +145,14 @@ export const tasks: Translation['tasks'] = {
   blocker: {
     currentState: 'son état est {{state}}',
     rented: 'il est en location',
-    severeDamage: 'un dégât grave n’est pas réparé',
-    unreviewedDamage: 'un signalement de dégât attend d’être examiné',
+    severeDamage: 'un dommage grave n’est pas réparé',
+    unreviewedDamage: 'un dommage reste à examiner',
     openTask: 'une autre tâche est ouverte ({{category}})',
+  },
+  shortAction: {
+    startSwap: 'Échanger',
+    continueSwap: 'Reprendre',
+    startInspection: 'Inspecter',
+    continueInspection: 'Reprendre',
   },
 };
