@@ -63,6 +63,16 @@ describe('scanning one vehicle', () => {
     expect(await findVehicleHeading('CR-0031')).toBeOnTheScreen();
   });
 
+  it('starts a continuous scan with the vehicle that is shown', async () => {
+    await renderScanner();
+    await scanCode('SC-1042');
+
+    await pressButton('Several');
+    await scanCode('CR-0031');
+
+    expect(await screen.findByText('2 vehicles scanned')).toBeOnTheScreen();
+  });
+
   it('finds a typed code however it is cased and spaced', async () => {
     await renderScanner();
 
@@ -113,6 +123,18 @@ describe('a code outside the active depot', () => {
       'You are offline, so only this depot could be checked.',
     );
     phone.reconnect();
+
+    expect(
+      await screen.findByText('EB-2001 belongs to West Loop'),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be looked up while another vehicle is shown', async () => {
+    await renderScanner();
+    await scanCode('SC-1042');
+
+    await scanCode('EB-2001');
+    await pressButton('Show EB-2001');
 
     expect(
       await screen.findByText('EB-2001 belongs to West Loop'),

@@ -45,6 +45,10 @@ scene('lookup', {user: 'supervisor', branchId: MAIN_BRANCH_ID}, async phone => {
   await waitForText('scan.lookup.unknown.title');
   await capture('scan-unknown');
 
+  await scanCode('https://example.com/');
+  await waitForText('scan.lookup.unreadable.title');
+  await capture('scan-unreadable');
+
   await phone.failRequests('ZZ-500');
   await scanCode('ZZ-500');
   await waitForText('scan.lookup.failed.message');

@@ -3,14 +3,14 @@ import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
 import {findVehicleDocument} from '../../browser/vehicleScreens';
 
-async function reassignScooterSwap(phone) {
+async function reassignScooterSwap(phone, assigneeId: string | null) {
   const vehicle = await findVehicleDocument(phone, SHOWCASE_CODES.scooter);
   const {docs} = await phone.admin.firestore
     .collection('tasks')
     .where('vehicleId', '==', vehicle.id)
     .where('category', '==', 'battery_swap')
     .get();
-  await docs[0].ref.update({assigneeId: 'colleague', updatedAt: new Date()});
+  await docs[0].ref.update({assigneeId, status: 'open', updatedAt: new Date()});
 }
 
 scene('three taps', {device: {areVehiclesInRange: false}}, async phone => {
@@ -62,18 +62,11 @@ scene('rented', {}, async phone => {
 });
 
 scene('reassigned', {}, async phone => {
-  const {capture, setDevice} = phone;
+  const {capture} = phone;
   const {clickButton, startSwap, waitForText} = createScanSteps(phone);
-  await setDevice({isDiskFull: true});
   await startSwap(SHOWCASE_CODES.scooter);
-  await waitForText('swap.notStarted.title');
-  await capture('swap-not-started');
-
-  await setDevice({isDiskFull: false});
-  await phone.advanceTime(10_000);
-  await clickButton('tasks.action.startSwap');
   await waitForText('swap.bay.open');
-  await reassignScooterSwap(phone);
+  await reassignScooterSwap(phone, 'colleague');
   await waitForText('swap.revoked.title');
   await capture('swap-revoked');
 
@@ -81,4 +74,8 @@ scene('reassigned', {}, async phone => {
   await startSwap(SHOWCASE_CODES.scooter);
   await waitForText('swap.assigned.message');
   await capture('swap-assigned-to-colleague');
+
+  await reassignScooterSwap(phone, null);
+  await waitForText('swap.notStarted.title');
+  await capture('swap-not-started');
 });

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   Button,
   Callout,
@@ -8,6 +9,7 @@ import {
   ScreenHeader,
 } from '../../../shared/components';
 import type {RootScreenProps} from '../../../shared/navigation.types';
+import {SPACING} from '../../../theme';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
 import {TaskFields} from '../../tasks/components/TaskFields';
 import {VehicleNotFoundScreen} from '../../vehicles/screens/VehicleNotFoundScreen';
@@ -40,15 +42,17 @@ export function BulkActionScreen({route}: RootScreenProps<'BulkAction'>) {
           title={t('bulk.title', {count: vehicles.length})}
           subtitle={formatVehicleCodes(vehicles, t)}
         >
-          <OptionGrid<typeof mode>
-            accessibilityLabel={t('bulk.action')}
-            options={[
-              {value: 'state', label: t('bulk.state.tab')},
-              {value: 'task', label: t('bulk.task.tab')},
-            ]}
-            value={mode}
-            onChange={setMode}
-          />
+          <View style={styles.modes}>
+            <OptionGrid<typeof mode>
+              accessibilityLabel={t('bulk.action')}
+              options={[
+                {value: 'state', label: t('bulk.state.tab')},
+                {value: 'task', label: t('bulk.task.tab')},
+              ]}
+              value={mode}
+              onChange={setMode}
+            />
+          </View>
         </ScreenHeader>
       }
       banner={<OfflineBanner />}
@@ -96,3 +100,7 @@ export function BulkActionScreen({route}: RootScreenProps<'BulkAction'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  modes: {paddingVertical: SPACING.xs},
+});

@@ -22,7 +22,7 @@ export function ScanPanel({scan}: ScanPanelProps) {
   return (
     <View style={styles.panel}>
       {result?.type === 'vehicle' ? (
-        <ScannedVehicle key={result.vehicleId} vehicleId={result.vehicleId} />
+        <ScannedVehicle key={result.vehicle.id} vehicleId={result.vehicle.id} />
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
@@ -56,6 +56,7 @@ export function ScanPanel({scan}: ScanPanelProps) {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
+          onFocus={scan.clearResult}
           onChangeText={scan.changeTypedText}
           onSubmitEditing={scan.submitTypedText}
           trailing={

@@ -77,20 +77,20 @@ function VehicleSummary({vehicle}: VehicleSummaryProps) {
         alwaysBounceVertical={false}
         contentContainerStyle={styles.group}
       >
-        <TelemetryTiles vehicle={vehicle} />
         <DamageWarning
           vehicleId={vehicleId}
           onPress={() => openProfile('VehicleDamage')}
         />
+        <TelemetryTiles vehicle={vehicle} />
         {!isTaskCardRedundant && (
           <PreviewTaskCard
             vehicleId={vehicleId}
             onNavigate={Keyboard.dismiss}
           />
         )}
-        <LikelyStates vehicle={vehicle} />
       </ScrollView>
       <View style={[styles.group, styles.actions]}>
+        <LikelyStates vehicle={vehicle} />
         <ButtonRow>
           <LockButton vehicleId={vehicleId} size="compact" />
           <Button

@@ -54,6 +54,6 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.mediaOverlay,
+    backgroundColor: colors.headerBackground,
   },
 }));

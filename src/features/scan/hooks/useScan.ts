@@ -2,7 +2,10 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
-import {findVehicleByCode} from '../../../domain/vehicleCode';
+import {
+  findVehicleByCode,
+  listCodeSpellings,
+} from '../../../domain/vehicleCode';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {selectVehicles} from '../../../store/fleet/fleet.selectors';
 import {useAppStore} from '../../../store/hooks';
@@ -10,9 +13,14 @@ import {createFrameFilter} from '../createFrameFilter';
 import {useScanBatch} from './useScanBatch';
 import {useScannerCamera} from './useScannerCamera';
 
+/** A code that came into view later. It is only offered, so that the visible buttons keep their target. */
+interface PendingScan {
+  input: string;
+  code: string;
+}
+
 type ScanResult =
-  /** `nextVehicle` came into view later. It is offered, so that a button never changes its target under a finger. */
-  | {type: 'vehicle'; vehicleId: string; nextVehicle?: Vehicle}
+  | {type: 'vehicle'; vehicle: Vehicle; pendingScan?: PendingScan}
   | {type: 'unmatched'; input: string};
 
 export type Scan = ReturnType<typeof useScan>;
@@ -39,7 +47,7 @@ export function useScan() {
       clearResult();
       batch.addVehicle(vehicle);
     } else {
-      setResult({type: 'vehicle', vehicleId: vehicle.id});
+      setResult({type: 'vehicle', vehicle});
       haptics.playFeedback('success');
       Keyboard.dismiss();
     }
@@ -63,10 +71,12 @@ export function useScan() {
       submitCode(text);
       return;
     }
-    const nextVehicle = findVehicle(text);
-    if (nextVehicle && nextVehicle.id !== result.vehicleId) {
-      setResult({...result, nextVehicle});
-    }
+    const code = findVehicle(text)?.code ?? listCodeSpellings(text)[0];
+    const isOtherCode = code !== undefined && code !== result.vehicle.code;
+    setResult({
+      ...result,
+      pendingScan: isOtherCode ? {input: text, code} : undefined,
+    });
   }
 
   return {
@@ -77,6 +87,7 @@ export function useScan() {
     handleFrame,
     acceptVehicle,
     clearResult,
+    submitCode,
     submitTypedText: () => submitCode(typedText),
     changeTypedText(text: string) {
       setTypedText(text);
@@ -84,6 +95,9 @@ export function useScan() {
     },
     changeMode(isContinuous: boolean) {
       batch.setIsEnabled(isContinuous);
+      if (isContinuous && result?.type === 'vehicle') {
+        batch.addVehicle(result.vehicle);
+      }
       clearResult();
     },
   };

@@ -1,18 +1,19 @@
 import {useTranslation} from 'react-i18next';
+import type {Vehicle} from '../../../domain/vehicle';
 import {Button, ListRow} from '../../../shared/components';
 import {useLockCommand} from '../../lock/hooks/useLockCommand';
 import {useLockResultToast} from '../../lock/hooks/useLockResultToast';
 
 interface LockResultRowProps {
-  vehicleId: string;
+  vehicle: Vehicle;
   isConfirmed: boolean;
 }
 
-/** Says "locked" only after the vehicle's confirmation, and offers the command until then. */
-export function LockResultRow({vehicleId, isConfirmed}: LockResultRowProps) {
+/** Says "locked" only after the vehicle's confirmation, and until then offers the command unless it is rented. */
+export function LockResultRow({vehicle, isConfirmed}: LockResultRowProps) {
   const {t} = useTranslation();
-  const {progress, runCommand} = useLockCommand(vehicleId);
-  const showResultToast = useLockResultToast(vehicleId);
+  const {progress, runCommand} = useLockCommand(vehicle.id);
+  const showResultToast = useLockResultToast(vehicle.id);
 
   async function lockVehicle() {
     const result = await runCommand('lock');
@@ -39,14 +40,16 @@ export function LockResultRow({vehicleId, isConfirmed}: LockResultRowProps) {
         title={t('swap.summary.lockUnconfirmed')}
         subtitle={t('swap.summary.checkLock')}
       />
-      <Button
-        label={t('swap.summary.lockNow')}
-        icon="bluetooth"
-        variant="tonal"
-        size="compact"
-        isLoading={progress?.status === 'running'}
-        onPress={lockVehicle}
-      />
+      {vehicle.rentalStatus !== 'rented' && (
+        <Button
+          label={t('swap.summary.lockNow')}
+          icon="bluetooth"
+          variant="tonal"
+          size="compact"
+          isLoading={progress?.status === 'running'}
+          onPress={lockVehicle}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
-import {Button, Card, EmptyState} from '../../../shared/components';
+import {AppText, Button, Card, Icon} from '../../../shared/components';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {SPACING} from '../../../theme';
@@ -11,6 +11,9 @@ import {NextSwap} from './NextSwap';
 import {StateResultRow} from './StateResultRow';
 import {SwapLayout} from './SwapLayout';
 
+/** Below this height a large headline would push the next swap off the screen. */
+const COMPACT_WINDOW_HEIGHT = 760;
+
 interface SwapSummaryViewProps {
   vehicle: Vehicle;
   result: SwapResult;
@@ -19,6 +22,7 @@ interface SwapSummaryViewProps {
 export function SwapSummaryView({vehicle, result}: SwapSummaryViewProps) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   useAnnouncement(t('swap.summary.title'));
 
   return (
@@ -32,16 +36,18 @@ export function SwapSummaryView({vehicle, result}: SwapSummaryViewProps) {
         />
       }
     >
-      <EmptyState
-        illustration={{icon: 'checkmark-done'}}
-        tone="functional"
-        title={t('swap.summary.title')}
-      />
-      <Card style={styles.results}>
-        <LockResultRow
-          vehicleId={vehicle.id}
-          isConfirmed={result.isLockConfirmed}
+      <View style={[styles.headline, isCompact && styles.compactHeadline]}>
+        <Icon
+          name="checkmark-circle"
+          color="functional"
+          size={isCompact ? 32 : 104}
         />
+        <AppText role="heading" variant="title">
+          {t('swap.summary.title')}
+        </AppText>
+      </View>
+      <Card style={styles.results}>
+        <LockResultRow vehicle={vehicle} isConfirmed={result.isLockConfirmed} />
         <StateResultRow vehicle={vehicle} result={result.state} />
       </Card>
       <NextSwap currentVehicle={vehicle} />
@@ -50,5 +56,12 @@ export function SwapSummaryView({vehicle, result}: SwapSummaryViewProps) {
 }
 
 const styles = StyleSheet.create({
+  headline: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  compactHeadline: {flexDirection: 'row'},
   results: {gap: SPACING.md},
 });
