@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {getStreetRegion} from '../../../src/domain/mapRegion';
 import {selectTaskDraftPhotos} from '../../../src/store/tasks/taskDrafts.slice';
 import {getAdmin, readServerDocument} from '../../support/admin';
 import {
@@ -7,6 +8,7 @@ import {
   pressControl,
   pressTab,
 } from '../../support/renderApp';
+import {getPositionNorth} from '../../support/taskFixtures';
 import {renderOpenTasks} from '../../support/taskScreens';
 import {createTestDepot, writeServerDocument} from '../../support/testDepot';
 import {addSourcePhoto} from '../../support/testPhotos';
@@ -136,14 +138,17 @@ describe('task detail', () => {
     expect(screen.getByText('Wiped the deck')).toBeVisible();
   });
 
-  it('shows the vehicle on the map', async () => {
+  it('centres the map on the vehicle', async () => {
+    await depot.addVehicle({code: 'SC-2000', position: getPositionNorth(3000)});
     await renderDetail();
 
     await pressButton('Show on map');
 
-    expect(
-      await screen.findByRole('button', {name: 'Open profile'}),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByTestId('map-view').props.region).toEqual(
+        getStreetRegion(vehicle.position),
+      ),
+    );
   });
 
   it('reports a task that was deleted', async () => {
