@@ -1,9 +1,9 @@
 import {getCommandPhotos, type OutboxItem} from '../../domain/outbox';
 import {selectActiveDepotId} from '../directory/directory.selectors';
-import {splitFleetIntoEntries} from '../fleet/fleetEntries';
 import {itemsRemoved} from '../outbox/outbox.slice';
 import {selectOperator, selectUserId} from '../session/session.slice';
 import type {AppThunk} from '../store.types';
+import {splitChunkedSlices} from './chunkedEntries';
 import {pickEntries} from './pickEntries';
 import {
   DEVICE_PREFIX,
@@ -118,7 +118,7 @@ export function saveMirror(): AppThunk<Promise<void>> {
     }
     const entries = {
       ...pickEntries(state, MIRROR_SLICE_NAMES),
-      ...splitFleetIntoEntries(state.fleet),
+      ...splitChunkedSlices(state),
     };
     if (
       await dispatch(

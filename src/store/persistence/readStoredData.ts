@@ -1,9 +1,9 @@
 import {isRecord, readString} from '../../domain/documents/fields';
 import type {Operator} from '../../domain/organization';
 import type {OutboxItem} from '../../domain/outbox';
-import {joinFleetEntries} from '../fleet/fleetEntries';
 import type {StoredSlices} from '../rootActions';
 import type {StoreServices} from '../store.types';
+import {joinChunkedSlices} from './chunkedEntries';
 import type {JsonEntries} from './jsonStorage';
 import {pickEntries} from './pickEntries';
 import {
@@ -41,7 +41,7 @@ export async function readMirrorSlices(
   }
   return {
     ...pickEntries(entries, MIRROR_SLICE_NAMES),
-    fleet: joinFleetEntries(entries),
+    ...joinChunkedSlices(entries),
   };
 }
 

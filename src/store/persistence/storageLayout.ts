@@ -16,13 +16,8 @@ export const USER_SLICE_NAMES = [
   'taskFilters',
 ] as const;
 
-/** The mirror also holds the `fleet` slice, split into chunks. */
-export const MIRROR_SLICE_NAMES = [
-  'damage',
-  'kpis',
-  'scanBatch',
-  'tasks',
-] as const;
+/** The mirror also holds the `fleet` and `tasks` slices, split into chunks. */
+export const MIRROR_SLICE_NAMES = ['damage', 'kpis', 'scanBatch'] as const;
 
 export function getUserSlicesPrefix(userId: string): string {
   return `${FORMAT_PREFIX}users/${userId}/slices/`;

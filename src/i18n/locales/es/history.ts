@@ -8,8 +8,8 @@ export const history: Translation['history'] = {
   taskCompleted: 'Tarea completada: {{category}}',
   taskCancelled: 'Tarea cancelada: {{category}}',
   damageReported: 'Daño notificado',
-  damageApproved: 'Parte de daños aprobado',
-  damageRejected: 'Parte de daños rechazado',
+  damageApproved: 'Informe de daños aprobado',
+  damageRejected: 'Informe de daños rechazado',
   lock: {
     ok: 'Bloqueado',
     failed: 'No se pudo bloquear',

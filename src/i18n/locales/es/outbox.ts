@@ -26,9 +26,9 @@ export const outbox: Translation['outbox'] = {
     release: 'Liberar: {{category}}',
     assign: 'Asignar: {{category}}',
     cancel: 'Cancelar: {{category}}',
-    damageReport: 'Parte de daños',
-    approve: 'Aprobar parte de daños',
-    reject: 'Rechazar parte de daños',
+    damageReport: 'Informe de daños',
+    approve: 'Aprobar informe de daños',
+    reject: 'Rechazar informe de daños',
     lock: {
       ok: 'Bloqueado por Bluetooth',
       failed: 'Intento de bloqueo fallido',

@@ -89,7 +89,7 @@ export const tasks: Translation['tasks'] = {
       'Esta tarea es de {{depot}}. Cambia de base para trabajar en ella.',
     switchDepot: 'Cambiar',
     vehicleMissing: 'El vehículo no está en esta base',
-    damageReport: 'Parte de daños vinculado',
+    damageReport: 'Informe de daños vinculado',
     completionPlaceholder: 'Opcional. ¿Qué hiciste o encontraste?',
     unassigned: 'Sin asignar',
     notStarted: 'Sin iniciar',
@@ -146,7 +146,7 @@ export const tasks: Translation['tasks'] = {
     currentState: 'el vehículo figura como {{state}}',
     rented: 'el vehículo está alquilado',
     severeDamage: 'hay daños graves sin reparar',
-    unreviewedDamage: 'hay un parte de daños sin revisar',
+    unreviewedDamage: 'hay un informe de daños sin revisar',
     openTask: 'hay otra tarea abierta ({{category}})',
   },
   shortAction: {

@@ -26,7 +26,7 @@ export const outbox: Translation['outbox'] = {
     release: 'Libérer\u00A0: {{category}}',
     assign: 'Attribuer\u00A0: {{category}}',
     cancel: 'Annuler\u00A0: {{category}}',
-    damageReport: 'Signalement de dégât',
+    damageReport: 'Signalement de dommage',
     approve: 'Approuver le signalement',
     reject: 'Rejeter le signalement',
     lock: {
