@@ -43,6 +43,7 @@ export interface AppRuntime {
 export function createAppStore(appServices: AppServices): AppRuntime {
   const services: StoreServices = {
     ...appServices,
+    activeProbe: {current: null},
     jsonStorage: createJsonStorage(appServices),
   };
   const store = configureStore({

@@ -12,6 +12,7 @@ import type {RootState} from './rootReducer';
 export type {RootState};
 
 export interface StoreServices extends AppServices {
+  activeProbe: {current: Promise<void> | null};
   jsonStorage: JsonStorage;
 }
 

@@ -10,7 +10,7 @@ import {
   linkChanged,
   selectIsOnline,
 } from './connection.slice';
-import {probeConnection} from './connection.thunks';
+import {probeConnection, startNewProbe} from './connection.thunks';
 
 /** A listener never notices dropped packets, so the app probes while online too. */
 export const ONLINE_PROBE_INTERVAL_MS = 30 * SECOND_MS;
@@ -32,7 +32,7 @@ function selectProbeIntervalMs(state: RootState): number {
 
 function startProbing(store: AppStore, clock: Clock): Unsubscribe {
   const sendProbe = () => store.dispatch(probeConnection());
-  sendProbe();
+  store.dispatch(startNewProbe());
   return watchState(store, selectProbeIntervalMs, intervalMs =>
     repeatWithDelay(clock, intervalMs, sendProbe),
   );

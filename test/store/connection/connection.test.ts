@@ -4,6 +4,7 @@ import {
   selectIsOffline,
   selectIsOnline,
 } from '../../../src/store/connection/connection.slice';
+import {probeConnection} from '../../../src/store/connection/connection.thunks';
 import {selectVehicle} from '../../../src/store/fleet/fleet.selectors';
 import {LISTENER_STALL_TIMEOUT_MS} from '../../../src/store/outbox/overlayRelease.listener';
 import {enqueueStateChange} from '../../support/phoneActions';
@@ -24,6 +25,16 @@ async function advanceToProbeTimeout() {
     phone.network.requestUrls.some(url => url.includes('getServerTime')),
   );
   phone.device.services.clock.advanceTime(REQUEST_TIMEOUT_MS);
+}
+
+/** Drops the listeners' long poll, which the SDK then waits for. */
+function stallListeners() {
+  const sessionUrl = phone.network.requestUrls.findLast(url =>
+    url.includes('SID='),
+  );
+  const [sessionParameter] = sessionUrl.match(/SID=[^&]+/);
+  phone.network.setFaultRule(url => url.includes(sessionParameter) && 'drop');
+  phone.network.stallConnections();
 }
 
 beforeEach(async () => {
@@ -55,10 +66,22 @@ describe('a network that passes nothing', () => {
   });
 });
 
+describe('concurrent probes', () => {
+  it('share one request', async () => {
+    phone.network.requestUrls.length = 0;
+
+    await Promise.all([1, 2, 3].map(() => phone.dispatch(probeConnection())));
+
+    expect(
+      phone.network.requestUrls.filter(url => url.includes('getServerTime')),
+    ).toHaveLength(1);
+  });
+});
+
 describe('stalled listeners', () => {
   it('are attached again when the app returns to the foreground', async () => {
     phone.device.isForeground.set(false);
-    phone.network.stallConnections();
+    stallListeners();
     await reportBatteryPct(35);
 
     phone.device.isForeground.set(true);
@@ -69,12 +92,20 @@ describe('stalled listeners', () => {
   });
 
   it('are attached again when they do not deliver an acknowledged write', async () => {
-    phone.network.stallConnections();
+    stallListeners();
     await reportBatteryPct(35);
     await enqueueStateChange(phone, vehicle, 'in_transit');
     await phone.waitUntilSent();
 
-    phone.device.services.clock.advanceTime(LISTENER_STALL_TIMEOUT_MS);
+    const {connectionId} = phone.getState().connection;
+    await waitUntil(() => {
+      const isRestarted =
+        phone.getState().connection.connectionId !== connectionId;
+      return (
+        isRestarted ||
+        phone.device.services.clock.advanceTime(LISTENER_STALL_TIMEOUT_MS)
+      );
+    });
 
     expect(
       await phone.waitForState(state => selectBatteryPct(state) === 35),
