@@ -5,11 +5,13 @@ import {
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
+import {buffer} from 'node:stream/consumers';
 import {
   EMULATOR_HOST,
   EMULATOR_PROJECT_ID,
   type EmulatorPorts,
 } from '../../dev/emulators/emulatorPorts';
+import {createSessionTracker} from './listenerSessions';
 
 export type NetworkFault =
   /** The connection closes before the request reaches the server. */
@@ -45,43 +47,52 @@ function getTargetPort(ports: EmulatorPorts, url: string): number {
 export async function startNetworkProxy(ports: EmulatorPorts) {
   let faultRule: FaultRule | null = null;
   const requestUrls: string[] = [];
-  const openResponses = new Map<IncomingMessage, ServerResponse>();
+  const listenerSessions = createSessionTracker(ports.firestore);
+  const awaitedResponses = new Set<ServerResponse>();
 
-  function forwardRequest(
+  /** A request that reached the proxy whole completes upstream, even if the phone has gone. */
+  async function forwardRequest(
     request: IncomingMessage,
     response: ServerResponse,
     isReplyLost: boolean,
   ) {
     const {url: path, method, headers} = request;
-    const upstream = sendRequest(
-      {
-        host: EMULATOR_HOST,
-        port: getTargetPort(ports, path),
-        path,
-        method,
-        headers,
-        agent: false,
-      },
-      reply => {
-        if (isReplyLost) {
-          response.destroy();
-          return;
-        }
-        response.writeHead(reply.statusCode, reply.headers).flushHeaders();
-        reply.pipe(response);
-        openResponses.set(reply, response);
-        reply.once('close', () => openResponses.delete(reply));
-      },
-    );
-    upstream.on('error', () => response.destroy());
-    response.once('close', () => upstream.destroy());
-    request.pipe(upstream);
+    awaitedResponses.add(response);
+    const requestBody = await buffer(request);
+    const upstream = sendRequest({
+      host: EMULATOR_HOST,
+      port: getTargetPort(ports, path),
+      path,
+      method,
+      headers,
+      agent: false,
+    }).end(requestBody);
+    if (method === 'GET') {
+      response.once('close', () => upstream.destroy());
+    }
+    const [reply] = await once(upstream, 'response');
+    const replyBody = await buffer(reply);
+    listenerSessions.recordExchange(path, requestBody, replyBody);
+
+    if (isReplyLost) {
+      response.destroy();
+    } else if (awaitedResponses.has(response)) {
+      response
+        .writeHead(reply.statusCode, {...reply.headers, connection: 'close'})
+        .end(replyBody);
+    }
   }
 
   const server = createServer((request, response) => {
     requestUrls.push(request.url);
+
+    // A reused socket would carry one request's fault over to the next.
+    response.setHeader('Connection', 'close');
     const fault = faultRule?.(request.url);
-    if (fault === 'reset') {
+    if (request.url.includes('TYPE=terminate')) {
+      // The targets of a terminated session could no longer be removed.
+      response.end();
+    } else if (fault === 'reset') {
       response.destroy();
     } else if (typeof fault === 'object') {
       response.writeHead(fault.statusCode, {
@@ -97,10 +108,12 @@ export async function startNetworkProxy(ports: EmulatorPorts) {
         }),
       );
     } else if (fault !== 'drop') {
-      forwardRequest(request, response, fault === 'lostReply');
+      forwardRequest(request, response, fault === 'lostReply')
+        .catch(() => response.destroy())
+        .finally(() => awaitedResponses.delete(response));
     }
   });
-  server.keepAliveTimeout = 0;
+
   await once(server.listen(0, EMULATOR_HOST), 'listening');
 
   return {
@@ -112,11 +125,11 @@ export async function startNetworkProxy(ports: EmulatorPorts) {
     },
     resetConnections: () => server.closeAllConnections(),
     /** Stops the responses in progress, such as listener streams, without closing them. */
-    stallConnections: () =>
-      openResponses.forEach((response, reply) => reply.unpipe(response)),
+    stallConnections: () => awaitedResponses.clear(),
     close() {
       server.close();
       server.closeAllConnections();
+      return listenerSessions.releaseSessions();
     },
   };
 }

@@ -144,7 +144,7 @@ export async function startPhone({
 
   registerCleanup(() => {
     killProcess();
-    network.close();
+    return network.close();
   });
   await launchProcess();
   return phone;
