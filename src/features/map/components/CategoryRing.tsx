@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {
   STATE_CATEGORIES,
@@ -41,22 +42,24 @@ export function CategoryRing({
   const scale = circumference / totalShare;
 
   return (
-    <Svg width={size} height={size}>
-      <Circle cx={center} cy={center} r={center} fill={colors.surface} />
-      {arcs.map(({category, start, share}) => (
-        <Circle
-          key={category}
-          cx={center}
-          cy={center}
-          r={radius}
-          fill="none"
-          stroke={colors[category]}
-          strokeWidth={STROKE_WIDTH}
-          strokeDasharray={[share * scale, circumference]}
-          strokeDashoffset={-start * scale}
-          transform={`rotate(-90 ${center} ${center})`}
-        />
-      ))}
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size}>
+        <Circle cx={center} cy={center} r={center} fill={colors.surface} />
+        {arcs.map(({category, start, share}) => (
+          <Circle
+            key={category}
+            cx={center}
+            cy={center}
+            r={radius}
+            fill="none"
+            stroke={colors[category]}
+            strokeWidth={STROKE_WIDTH}
+            strokeDasharray={[share * scale, circumference]}
+            strokeDashoffset={-start * scale}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 }

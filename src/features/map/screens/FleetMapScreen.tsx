@@ -23,7 +23,7 @@ function DepotMap() {
     isSearching || sheet?.kind === 'list' || sheet?.kind === 'stack';
 
   return (
-    <View style={[styles.screen, {paddingTop: insets.top}]}>
+    <View style={styles.screen}>
       {map.initialRegion && (
         <View
           aria-hidden={isMapCovered}
@@ -49,6 +49,7 @@ function DepotMap() {
       {isSearching && (
         <View style={[StyleSheet.absoluteFill, styles.searchBackground]} />
       )}
+      <View style={[styles.statusBarBackground, {height: insets.top}]} />
       <MapToolbar
         searchText={map.searchText}
         hasFilterControls={hasVehicles && !isSearching}
@@ -91,6 +92,7 @@ export function FleetMapScreen() {
 const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.mapLand},
   searchBackground: {backgroundColor: colors.background},
+  statusBarBackground: {backgroundColor: colors.background, opacity: 0.8},
   statusArea: {
     flex: 1,
     justifyContent: 'center',
