@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import {sortTasksForUser} from '../../../domain/taskOrder';
 import type {Vehicle} from '../../../domain/vehicle';
 import {Button, ButtonRow, ListRow} from '../../../shared/components';
@@ -12,7 +12,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectUserId} from '../../../store/session/session.slice';
 import {selectVehicleOpenTasks} from '../../../store/tasks/tasks.selectors';
 import {useServerTime} from '../../../store/useServerTime';
-import {SPACING} from '../../../theme';
+import {createStyles, SPACING} from '../../../theme';
 import {LockButton} from '../../lock/components/LockButton';
 import {useSwapPlan} from '../../swap/hooks/useSwapPlan';
 import {PreviewTaskCard} from '../../tasks/components/PreviewTaskCard';
@@ -32,6 +32,7 @@ interface VehicleSummaryProps {
 
 export function ScannedVehicle({vehicleId}: ScannedVehicleProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const vehicle = useVehicle(vehicleId);
   const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
   if (vehicle) {
@@ -52,6 +53,7 @@ export function ScannedVehicle({vehicleId}: ScannedVehicleProps) {
 
 function VehicleSummary({vehicle}: VehicleSummaryProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const navigation = useRootNavigation();
   const nowMs = useServerTime();
   const vehicleId = vehicle.id;
@@ -75,7 +77,7 @@ function VehicleSummary({vehicle}: VehicleSummaryProps) {
       <PreviewHeader vehicle={vehicle} nowMs={nowMs} />
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.group}
+        contentContainerStyle={[styles.group, styles.details]}
       >
         <DamageWarning
           vehicleId={vehicleId}
@@ -116,9 +118,14 @@ function VehicleSummary({vehicle}: VehicleSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   placeholder: {paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg},
   summary: {flexShrink: 1, overflow: 'hidden', paddingTop: SPACING.lg},
   group: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
-  actions: {paddingTop: SPACING.sm},
-});
+  details: {paddingBottom: SPACING.md},
+  actions: {
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
