@@ -1,4 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import type {DepotScope} from '../../domain/organization';
 import {selectDepotScope} from '../directory/directory.selectors';
 import {selectOperator} from '../session/session.slice';
@@ -19,7 +19,6 @@ export const selectOnlineSession = createSelector(
   [selectOperator, selectConnectionId],
   (operator, connectionId) =>
     operator && connectionId !== null ? {operator} : null,
-  {memoize: lruMemoize},
 );
 
 /** Null unless online; a new object for each connection and depot. */
@@ -27,5 +26,4 @@ export const selectOnlineScope = createSelector(
   [selectDepotScope, selectConnectionId],
   (scope, connectionId): DepotScope | null =>
     scope && connectionId !== null ? {...scope} : null,
-  {memoize: lruMemoize},
 );

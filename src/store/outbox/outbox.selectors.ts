@@ -1,4 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {Command} from '../../domain/command';
 import {
@@ -65,7 +65,7 @@ export function createOverlaySelector<Kind extends Command['kind']>(
         .filter(isOverlaid)
         .map(item => item.command)
         .filter(hasKind),
-    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+    {memoizeOptions: {resultEqualityCheck: shallowEqual}},
   );
 }
 

@@ -4,6 +4,7 @@ import {
   selectIsOffline,
   selectIsOnline,
 } from '../../../src/store/connection/connection.slice';
+import {selectOnlineSession} from '../../../src/store/connection/connection.selectors';
 import {probeConnection} from '../../../src/store/connection/connection.thunks';
 import {selectVehicle} from '../../../src/store/fleet/fleet.selectors';
 import {LISTENER_STALL_TIMEOUT_MS} from '../../../src/store/outbox/overlayRelease.listener';
@@ -75,6 +76,17 @@ describe('concurrent probes', () => {
     expect(
       phone.network.requestUrls.filter(url => url.includes('getServerTime')),
     ).toHaveLength(1);
+  });
+});
+
+describe('the online session', () => {
+  it('keeps its identity while a second phone runs in the process', async () => {
+    const session = selectOnlineSession(phone.getState());
+
+    await startSignedInPhone(await (await createTestDepot()).addUser());
+    await phone.dispatch(probeConnection());
+
+    expect(selectOnlineSession(phone.getState())).toBe(session);
   });
 });
 
