@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {selectActiveDepotId} from '../../../src/store/directory/directory.selectors';
+import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {
   enterText,
   pressButton,
@@ -71,6 +72,18 @@ describe('scanning one vehicle', () => {
     await scanCode('CR-0031');
 
     expect(await screen.findByText('2 vehicles scanned')).toBeOnTheScreen();
+  });
+
+  it('shows a vehicle that was scanned before its depot loaded', async () => {
+    const {phone, otherDepot} = await renderScanner();
+    phone.disconnect();
+    await phone.dispatch(switchDepot(otherDepot.depotId));
+    await scanCode('EB-2001');
+    await screen.findByText('EB-2001 could not be checked');
+
+    phone.reconnect();
+
+    expect(await findVehicleHeading('EB-2001')).toBeOnTheScreen();
   });
 
   it('finds a typed code however it is cased and spaced', async () => {

@@ -99,7 +99,9 @@ scene('continuous', {}, async phone => {
     MAIN_BRANCH_ID,
     MAX_BULK_VEHICLE_COUNT + 1,
   );
-  for (const code of codes) {
+  await scanCode(codes[0]);
+  await waitForText('scan.batch.added', {code: codes[0]});
+  for (const code of codes.slice(1)) {
     await scanCode(code);
   }
   await waitForText('scan.batch.notAdded', {code: codes.at(-1)});

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {
@@ -7,8 +7,11 @@ import {
   listCodeSpellings,
 } from '../../../domain/vehicleCode';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
-import {selectVehicles} from '../../../store/fleet/fleet.selectors';
-import {useAppStore} from '../../../store/hooks';
+import {
+  selectIsFleetLoaded,
+  selectVehicles,
+} from '../../../store/fleet/fleet.selectors';
+import {useAppSelector, useAppStore} from '../../../store/hooks';
 import {createFrameFilter} from '../createFrameFilter';
 import {useScanBatch} from './useScanBatch';
 import {useScannerCamera} from './useScannerCamera';
@@ -28,6 +31,7 @@ export type Scan = ReturnType<typeof useScan>;
 export function useScan() {
   const {clock, haptics} = useDependencies();
   const store = useAppStore();
+  const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
   const camera = useScannerCamera();
   const batch = useScanBatch();
   const [isNewScan] = useState(createFrameFilter);
@@ -36,6 +40,19 @@ export function useScan() {
 
   const clearResult = useCallback(() => setResult(null), []);
   useFocusEffect(useCallback(() => clearResult, [clearResult]));
+
+  // A code scanned during the depot's first load is matched when the vehicles arrive.
+  const matchLoadedFleet = useEffectEvent(() => {
+    const vehicle = result?.type === 'unmatched' && findVehicle(result.input);
+    if (vehicle) {
+      acceptVehicle(vehicle);
+    }
+  });
+  useEffect(() => {
+    if (isFleetLoaded) {
+      matchLoadedFleet();
+    }
+  }, [isFleetLoaded]);
 
   function findVehicle(input: string) {
     return findVehicleByCode(selectVehicles(store.getState()), input);
