@@ -15,8 +15,8 @@ import {
 export const MAX_MARKER_COUNT = 150;
 /** The side, in points, of the square that contains any marker. */
 export const MARKER_SIZE = 56;
-/** The cell size changes twice per zoom level. */
-const CELL_SIZE_STEP = Math.SQRT2;
+/** The cell size changes four times per zoom level. */
+const CELL_SIZE_STEP = 2 ** (1 / 4);
 
 export interface MapViewport {
   region: MapRegion;
