@@ -1,9 +1,6 @@
 import {REQUEST_TIMEOUT_MS} from '../../../src/services/firebase/request';
 import {ONLINE_PROBE_INTERVAL_MS} from '../../../src/store/connection/connection.listener';
-import {
-  selectIsOffline,
-  selectIsOnline,
-} from '../../../src/store/connection/connection.slice';
+import {selectIsOffline} from '../../../src/store/connection/connection.slice';
 import {selectOnlineSession} from '../../../src/store/connection/connection.selectors';
 import {probeConnection} from '../../../src/store/connection/connection.thunks';
 import {selectVehicle} from '../../../src/store/fleet/fleet.selectors';
