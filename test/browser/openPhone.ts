@@ -19,6 +19,13 @@ export interface PhoneOptions {
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
+/** Icons, markers and tab labels keep their size on a phone too. */
+function buildFontScaleCss(fontScale: number): string {
+  return `
+    html {text-size-adjust: ${fontScale * 100}%}
+    [style*="icons" i], .leaflet-container, [role="tablist"] {text-size-adjust: 100%}`;
+}
+
 /** Loads the preview in `page` and returns the functions that operate it. */
 export async function openPhone(
   page: Page,
@@ -65,6 +72,7 @@ export async function openPhone(
   };
 
   await page.goto(`/?frame=${variant.frame}`, {timeout: START_TIMEOUT_MS});
+  await page.addStyleTag({content: buildFontScaleCss(variant.fontScale)});
   await phone.setDevice(device);
   if (user) {
     await phone.signIn(user, branchId);

@@ -70,6 +70,8 @@ export async function runScenario(
       locale: variant.language,
       timezoneId: 'America/Chicago',
       deviceScaleFactor: 2,
+      // Chromium applies `text-size-adjust` only in its mobile mode.
+      isMobile: true,
     });
     pages.push(page);
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);

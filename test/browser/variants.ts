@@ -1,10 +1,14 @@
+import type {Language} from '../../src/i18n/languages';
+import {MAX_FONT_SCALE} from '../../src/theme/typography';
+
 export interface Variant {
   name: string;
   viewport: {width: number; height: number};
   /** Selects the safe-area insets and system bars. */
   frame: 'notch' | 'compact';
   colorScheme: 'light' | 'dark';
-  language: 'en' | 'fr';
+  language: Language;
+  fontScale: number;
 }
 
 export const DEFAULT_VARIANT: Variant = {
@@ -13,17 +17,24 @@ export const DEFAULT_VARIANT: Variant = {
   frame: 'notch',
   colorScheme: 'light',
   language: 'en',
+  fontScale: 1,
 };
 
 export const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
   {...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark'},
   {
+    ...DEFAULT_VARIANT,
     name: 'small-fr',
     viewport: {width: 360, height: 640},
     frame: 'compact',
-    colorScheme: 'light',
     language: 'fr',
+  },
+  {
+    ...DEFAULT_VARIANT,
+    name: 'large-es',
+    language: 'es',
+    fontScale: MAX_FONT_SCALE,
   },
 ];
 
