@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {LockAction} from '../../../domain/lock/lockCommand';
 import {Button, ButtonRow} from '../../../shared/components';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import type {LockSheetState} from '../hooks/useLockSheet';
-import {usePressGuard} from '../hooks/usePressGuard';
 import {LOCK_FAILURES} from '../lockFailures';
 
 interface LockSheetFooterProps {
@@ -19,7 +19,7 @@ export function LockSheetFooter({
   onClose,
 }: LockSheetFooterProps) {
   const {t} = useTranslation();
-  const guardPress = usePressGuard();
+  const guardPress = useDoubleTapGuard();
 
   if (state?.status === 'confirmed') {
     return <Button label={t('common.done')} onPress={onClose} />;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {LocalPhoto} from '../../../domain/photo';
 import type {PhotoCameraHandle} from '../../../services/camera/camera.types';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPermissionStatus} from '../../../store/permissions/permissions.slice';
 import {
@@ -13,7 +14,6 @@ import {
   deleteLocalPhotos,
   importPhoto,
 } from '../../../store/photos/photos.thunks';
-import {useRepeatGuard} from '../../tasks/hooks/useRepeatGuard';
 import {useLocalPhotoSource} from './useLocalPhotoSource';
 
 export interface PhotoPickerProps {
@@ -39,6 +39,7 @@ export function usePhotoPicker({
 }: PhotoPickerProps) {
   const {t} = useTranslation();
   const {gallery, haptics} = useDependencies();
+  const guardPress = useDoubleTapGuard();
   const dispatch = useAppDispatch();
   const getLocalSource = useLocalPhotoSource();
   const permission = useAppSelector(state =>
@@ -133,7 +134,7 @@ export function usePhotoPicker({
     openCamera,
     pickFromGallery,
     // The next photo takes the removed one's position, under the second tap.
-    removePhoto: useRepeatGuard(removePhoto),
+    removePhoto: guardPress(removePhoto),
     closeCamera: () => setIsCameraOpen(false),
     allowCamera: () => dispatch(requestPermissionOrOpenSettings('camera')),
     handleCameraUnavailable() {

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {MAX_BULK_VEHICLE_COUNT} from '../../../domain/limits';
 import {Button, Callout, Chip, ListRow} from '../../../shared/components';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import {VEHICLE_TYPE_ICONS} from '../../../shared/icons';
 import {SPACING} from '../../../theme';
-import {useRepeatGuard} from '../../tasks/hooks/useRepeatGuard';
 import type {ScanBatch} from '../hooks/useScanBatch';
 
 interface BatchSummaryProps {
@@ -15,7 +15,8 @@ interface BatchSummaryProps {
 export function BatchSummary({batch}: BatchSummaryProps) {
   const {t} = useTranslation();
   // The next chip replaces a removed one, and a double tap must not remove both.
-  const removeVehicle = useRepeatGuard(batch.removeVehicle);
+  const guardPress = useDoubleTapGuard();
+  const removeVehicle = guardPress(batch.removeVehicle);
   const count = batch.vehicles.length;
   useAnnouncement(batch.notice);
 

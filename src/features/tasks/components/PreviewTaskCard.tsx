@@ -9,6 +9,7 @@ import {
   Icon,
   Touchable,
 } from '../../../shared/components';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import {useAppSelector} from '../../../store/hooks';
 import {selectUserId} from '../../../store/session/session.slice';
@@ -18,7 +19,6 @@ import {SPACING, TOUCH_TARGET_SIZE} from '../../../theme';
 import {useCompleteTask} from '../hooks/useCompleteTask';
 import {useGuidedFlow} from '../hooks/useGuidedFlow';
 import {useOpenTaskDetail} from '../hooks/useOpenTaskDetail';
-import {useRepeatGuard} from '../hooks/useRepeatGuard';
 import {useTaskLabels} from '../hooks/useTaskLabels';
 import {useTaskPermissions} from '../hooks/useTaskPermissions';
 
@@ -35,7 +35,8 @@ export function PreviewTaskCard({vehicleId, onNavigate}: PreviewTaskCardProps) {
     selectVehicleOpenTasks(state, vehicleId),
   );
   // The next task replaces a completed one, and a double tap must not complete both.
-  const completeTask = useRepeatGuard(useCompleteTask());
+  const guardPress = useDoubleTapGuard();
+  const completeTask = guardPress(useCompleteTask());
   const [task] = sortTasksForUser(tasks, userId);
 
   return task ? (
