@@ -25,7 +25,7 @@ async function openOutbox(context) {
 async function setPreviewState(context, code, stateId) {
   await openVehiclePreview(context, code);
   await context.page
-    .getByRole('button', {name: context.t(`domain.state.${stateId}`)})
+    .getByRole('radio', {name: context.t(`domain.state.${stateId}`)})
     .last()
     .click();
   await getButton(context, 'common.undo').waitFor();
