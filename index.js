@@ -5,11 +5,15 @@ import {App} from './App';
 import {name as appName} from './app.json';
 import {createDeviceDependencies} from './src/app/createDeviceDependencies';
 import {readFirebaseOptions} from './src/config/buildConfig';
-import {reportUncaughtErrors} from './src/services/crashReporter/crashReporter.service';
+import {
+  reportUncaughtErrors,
+  reportUnhandledRejections,
+} from './src/services/crashReporter/crashReporter.service';
 import {createFirebaseBackend} from './src/services/firebase/backend.service';
 
 const device = createDeviceDependencies();
 reportUncaughtErrors(device.crashReporter);
+reportUnhandledRejections(device.crashReporter);
 
 const dependencies = {
   ...device,

@@ -2,6 +2,14 @@ import {buildCrashReport} from './crashReport';
 import type {CrashReporter} from './crashReporter.types';
 import NativeCrashReporter from './NativeCrashReporter';
 
+/** React Native's typings omit the members of this global. */
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(rejectionId: number, error: unknown): void;
+  }): void;
+};
+
 export function createCrashReporter(): CrashReporter {
   return {
     recordError(error) {
@@ -27,5 +35,13 @@ export function reportUncaughtErrors(crashReporter: CrashReporter): void {
     // React Native copies the message of a fatal error into a native exception,
     // which Crashlytics also reports.
     previousHandler(redactError(error), isFatal);
+  });
+}
+
+/** React Native enables the rejection tracker in debug builds only. */
+export function reportUnhandledRejections(crashReporter: CrashReporter): void {
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_rejectionId, error) => crashReporter.recordError(error),
   });
 }

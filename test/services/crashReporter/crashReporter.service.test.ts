@@ -1,6 +1,7 @@
 import {
   createCrashReporter,
   reportUncaughtErrors,
+  reportUnhandledRejections,
 } from '../../../src/services/crashReporter/crashReporter.service';
 import NativeCrashReporter from '../../../src/services/crashReporter/NativeCrashReporter';
 
@@ -42,5 +43,22 @@ describe('reportUncaughtErrors', () => {
     expect(isFatal).toBe(true);
     expect(error.message).toBe('Unknown <redacted>');
     expect(error.stack).not.toContain('operator.test');
+  });
+});
+
+describe('reportUnhandledRejections', () => {
+  it('records a redacted report', () => {
+    const enablePromiseRejectionTracker = jest.fn();
+    globalThis.HermesInternal = {enablePromiseRejectionTracker};
+    reportUnhandledRejections(createCrashReporter());
+    const [{onUnhandled}] = enablePromiseRejectionTracker.mock.lastCall;
+
+    onUnhandled(0, new Error('Unknown a@operator.test'));
+
+    expect(NativeCrashReporter.recordError).toHaveBeenCalledWith(
+      'Error',
+      'Unknown <redacted>',
+      expect.any(Array),
+    );
   });
 });
