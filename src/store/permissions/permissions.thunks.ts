@@ -7,15 +7,9 @@ import type {AppThunk} from '../store.types';
 import {permissionChecked, selectPermissionStatus} from './permissions.slice';
 
 export function checkPermission(name: PermissionName): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {permissions}) => {
+  return async (dispatch, _getState, {permissions}) => {
     const status = await permissions.checkPermission(name);
-    // Android reports `blocked` only from a request; a check calls it `requestable`.
-    const isStillBlocked =
-      status === 'requestable' &&
-      selectPermissionStatus(getState(), name) === 'blocked';
-    if (!isStillBlocked) {
-      dispatch(permissionChecked({name, status}));
-    }
+    dispatch(permissionChecked({name, status}));
   };
 }
 
