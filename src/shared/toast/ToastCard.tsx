@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {
@@ -12,6 +12,7 @@ import {AppText} from '../components/ui/AppText';
 import {Icon} from '../components/ui/Icon';
 import {Touchable} from '../components/ui/Touchable';
 import {useDependencies} from '../hooks/useDependencies';
+import {DOUBLE_TAP_INTERVAL_MS} from '../hooks/useDoubleTapGuard';
 import type {Toast} from './toastContext';
 import {useToast} from './useToast';
 
@@ -50,10 +51,18 @@ function CountdownBar({toast}: ToastCardProps) {
 export function ToastCard({toast}: ToastCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {clock} = useDependencies();
   const {dismissToast} = useToast();
+  const [isDisabled, setIsDisabled] = useState(true);
   const {action, kind} = toast;
   const isError = kind === 'error';
   const accentColor = isError ? 'onPrimary' : 'accent';
+
+  // The button can appear under the finger between the taps of a double tap.
+  useEffect(
+    () => clock.startTimer(DOUBLE_TAP_INTERVAL_MS, () => setIsDisabled(false)),
+    [clock],
+  );
 
   function handlePress() {
     dismissToast(toast.id);
@@ -73,6 +82,7 @@ export function ToastCard({toast}: ToastCardProps) {
       </AppText>
       <Touchable
         aria-label={action?.label ?? t('common.dismiss')}
+        disabled={isDisabled}
         onPress={handlePress}
         style={styles.action}
       >
@@ -118,6 +128,8 @@ const useStyles = createStyles(colors => ({
     alignSelf: 'stretch',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
+    // The button is disabled too briefly to be dimmed.
+    opacity: 1,
   },
   countdownBar: {
     position: 'absolute',

@@ -1,20 +1,28 @@
-import {useContext, useEffect, useId} from 'react';
-import {ToastStateContext} from './toastContext';
-import {ToastStack} from './ToastStack';
+import {useContext, useId, useLayoutEffect} from 'react';
+import {ToastStateContext, type ToastLayer} from './toastContext';
+import {ToastStack, type ToastPlacement} from './ToastStack';
 import {useToast} from './useToast';
 
 interface ToastHostProps {
-  edge: 'top' | 'bottom';
+  /** A native modal needs its own host, because it covers the screen's toasts. */
+  layer?: ToastLayer;
+  placement?: ToastPlacement;
 }
 
-/** Draws the toasts inside a native modal, which would otherwise cover them. */
-export function ToastHost({edge}: ToastHostProps) {
+/** Draws the toasts while it is the topmost host. */
+export function ToastHost({
+  layer = 'modal',
+  placement = 'inline',
+}: ToastHostProps) {
   const hostId = useId();
   const {registerHost} = useToast();
   const {toasts, activeHostId} = useContext(ToastStateContext);
-  useEffect(() => registerHost(hostId), [hostId, registerHost]);
+  useLayoutEffect(
+    () => registerHost(hostId, layer),
+    [hostId, layer, registerHost],
+  );
 
   return activeHostId === hostId ? (
-    <ToastStack toasts={toasts} edge={edge} />
+    <ToastStack toasts={toasts} placement={placement} />
   ) : null;
 }

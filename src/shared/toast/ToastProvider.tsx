@@ -56,8 +56,10 @@ export function ToastProvider({children}: ToastProviderProps) {
       },
       dismissToast: toastId =>
         setToasts(current => current.filter(({id}) => id !== toastId)),
-      registerHost(hostId) {
-        setHostIds(current => [...current, hostId]);
+      registerHost(hostId, layer) {
+        setHostIds(current =>
+          layer === 'modal' ? [...current, hostId] : [hostId, ...current],
+        );
         return () => setHostIds(current => current.filter(id => id !== hostId));
       },
     }),
@@ -81,7 +83,7 @@ export function ToastProvider({children}: ToastProviderProps) {
       <ToastStateContext value={state}>
         {children}
         {activeHostId === undefined && (
-          <ToastStack toasts={toasts} edge="bottom" />
+          <ToastStack toasts={toasts} placement="aboveTabBar" />
         )}
       </ToastStateContext>
     </ToastActionsContext>

@@ -1,31 +1,35 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../theme';
 import {ToastCard} from './ToastCard';
 import type {Toast} from './toastContext';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 72;
+const TAB_BAR_HEIGHT = 60;
+
+/** `inline` takes space in its parent. The others float over it. */
+export type ToastPlacement = 'inline' | 'top' | 'aboveTabBar';
 
 interface ToastStackProps {
   toasts: Toast[];
-  edge: 'top' | 'bottom';
+  placement: ToastPlacement;
 }
 
-export function ToastStack({toasts, edge}: ToastStackProps) {
+export function ToastStack({toasts, placement}: ToastStackProps) {
   const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
   if (toasts.length === 0) {
     return null;
   }
-  const frame = {
-    height,
-    paddingTop: insets.top + SPACING.sm,
-    paddingBottom: Math.max(insets.bottom, SPACING.md) + BOTTOM_OFFSET,
-  };
+  const placementStyle = {
+    inline: null,
+    top: [styles.floating, {top: insets.top}],
+    aboveTabBar: [
+      styles.floating,
+      {bottom: Math.max(insets.bottom, SPACING.xs) + TAB_BAR_HEIGHT},
+    ],
+  }[placement];
 
   return (
-    <View style={[styles.stack, edge === 'bottom' && styles.bottom, frame]}>
+    <View style={[styles.stack, placementStyle]}>
       {toasts.map(toast => (
         <ToastCard key={toast.id} toast={toast} />
       ))}
@@ -35,13 +39,10 @@ export function ToastStack({toasts, edge}: ToastStackProps) {
 
 const styles = StyleSheet.create({
   stack: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  bottom: {justifyContent: 'flex-end'},
+  floating: {position: 'absolute', left: 0, right: 0},
 });

@@ -14,17 +14,19 @@ export interface Toast extends ToastInput {
   expiresAt: number;
 }
 
+export type ToastLayer = 'screen' | 'modal';
+
 export interface ToastActions {
   /** Shows and announces `toast`. `success`, the default, and `error` play a haptic. */
   showToast(toast: ToastInput): void;
   dismissToast(toastId: number): void;
-  /** Makes `hostId` the host that draws toasts until the result is called. */
-  registerHost(hostId: string): () => void;
+  /** Returns a function that removes the host. */
+  registerHost(hostId: string, layer: ToastLayer): () => void;
 }
 
 export interface ToastState {
   toasts: Toast[];
-  /** The host in the topmost modal, or undefined when no modal is open. */
+  /** The topmost modal's host, otherwise the focused screen's, if it has one. */
   activeHostId?: string;
 }
 

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {selectActiveDepotId} from '../../../store/directory/directory.selectors';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {createStyles, SPACING} from '../../../theme';
@@ -66,6 +67,7 @@ function DepotMap() {
           <View style={styles.statusArea}>
             {status !== 'ready' && <MapStatusCard status={status} />}
           </View>
+          <ScreenToastHost />
           <View style={styles.bottomControls}>
             {(status === 'ready' || status === 'noPositions') && (
               <ListButton

@@ -49,10 +49,10 @@ export function MediaModal({
           <MediaBadge label={title} />
           <View style={styles.headerAction}>{headerAction}</View>
         </View>
+        <ToastHost />
         <View style={[styles.footer, {marginBottom: insets.bottom}]}>
           {footer}
         </View>
-        <ToastHost edge="top" />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -61,7 +61,6 @@ export function MediaModal({
 const useStyles = createStyles(colors => ({
   modal: {
     flex: 1,
-    justifyContent: 'space-between',
     overflow: 'hidden',
     backgroundColor: colors.mediaBackground,
   },
@@ -69,6 +68,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginBottom: 'auto',
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {Button} from '../../../shared/components';
 import {VEHICLE_TYPE_ICONS} from '../../../shared/icons';
+import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {useServerTime} from '../../../store/useServerTime';
 import {SPACING} from '../../../theme';
 import {RingButton} from '../../lock/components/RingButton';
@@ -66,6 +67,7 @@ export function RadarTrackingView({radar}: RadarTrackingViewProps) {
         )}
         <PositionWarning vehicle={vehicle} nowMs={nowMs} />
       </ScrollView>
+      <ScreenToastHost />
       <View style={styles.footer}>
         <TargetCard
           task={task}

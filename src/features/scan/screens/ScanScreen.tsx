@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../../shared/components';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {createStyles} from '../../../theme';
 import {CameraProblemNotice} from '../components/CameraProblemNotice';
 import {ScanControls} from '../components/ScanControls';
@@ -47,6 +48,7 @@ export function ScanScreen() {
       <View style={styles.viewfinder}>
         {isAwaitingScan && renderGuidance()}
       </View>
+      <ScreenToastHost />
       <ScanControls scan={scan} />
       <ScanPanel scan={scan} />
     </Screen>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStyles, SPACING} from '../../../theme';
 import {useBottomInset} from '../../hooks/useBottomInset';
+import {ScreenToastHost} from '../../toast/ScreenToastHost';
 
 interface ScreenFooterProps {
   children: ReactNode;
@@ -10,7 +11,12 @@ interface ScreenFooterProps {
 export function ScreenFooter({children}: ScreenFooterProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), SPACING.md);
-  return <View style={[styles.footer, {paddingBottom}]}>{children}</View>;
+  return (
+    <>
+      <ScreenToastHost />
+      <View style={[styles.footer, {paddingBottom}]}>{children}</View>
+    </>
+  );
 }
 
 const useStyles = createStyles(colors => ({

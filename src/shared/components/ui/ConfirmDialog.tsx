@@ -70,7 +70,7 @@ export function ConfirmDialog({
           />
         </View>
       </View>
-      <ToastHost edge="top" />
+      <ToastHost placement="top" />
     </Modal>
   );
 }

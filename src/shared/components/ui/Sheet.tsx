@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, ScrollView, View} from 'react-native';
+import {Animated, Easing, Platform, ScrollView, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -82,7 +82,8 @@ function PresentedSheet({
       onClose={() => latestOnClose.current()}
       customModalProps={{
         visible: true,
-        animationType: 'fade',
+        // iOS ignores a request to present or dismiss a modal while another animates.
+        animationType: Platform.OS === 'ios' ? 'none' : 'fade',
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
         onRequestClose: onClose,
@@ -104,6 +105,7 @@ function PresentedSheet({
         ],
       }}
     >
+      <ToastHost />
       {title ? (
         <View style={styles.header}>
           <TitleBlock title={title} subtitle={subtitle} isLarge />
@@ -130,7 +132,6 @@ function PresentedSheet({
         children
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-      <ToastHost edge="top" />
     </RBSheet>
   );
 }
@@ -140,7 +141,6 @@ const useStyles = createStyles(colors => ({
   sheet: {
     height: 'auto',
     flexShrink: 1,
-    overflow: 'visible',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -45,9 +45,9 @@ export function Touchable({
       disabled={disabled}
       onPress={handlePress}
       style={({pressed}) => [
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />
