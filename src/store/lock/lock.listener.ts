@@ -3,11 +3,20 @@ import {repeatWithDelay} from '../../services/clock/repeatWithDelay';
 import {selectOnlineScope} from '../connection/connection.selectors';
 import {getServerTimeMs} from '../connection/connection.thunks';
 import {selectVehicles} from '../fleet/fleet.selectors';
-import {selectActiveDepotId} from '../directory/directory.selectors';
+import {
+  selectActiveDepotId,
+  selectDepots,
+  selectIsDirectoryLoaded,
+} from '../directory/directory.selectors';
 import type {AppThunk, StoreListener} from '../store.types';
 import {combineUnsubscribes, watchState} from '../watchState';
 import {selectIsKeyRefreshDue} from './lock.slice';
-import {readLockKeys, refreshLockKeys, restoreKeySummary} from './lock.thunks';
+import {
+  pruneLockKeys,
+  readLockKeys,
+  refreshLockKeys,
+  restoreKeySummary,
+} from './lock.thunks';
 
 const MAX_KEY_AGE_MS = HOUR_MS;
 
@@ -35,6 +44,13 @@ export const startLockKeySync: StoreListener = (store, {clock}) =>
     watchState(store, selectActiveDepotId, () => {
       store.dispatch(restoreKeySummary());
     }),
+    watchState(
+      store,
+      state => selectIsDirectoryLoaded(state) && selectDepots(state),
+      () => {
+        store.dispatch(pruneLockKeys());
+      },
+    ),
     watchState(store, selectOnlineScope, () => {
       const checkKeys = () => store.dispatch(refreshStaleKeys());
       checkKeys();

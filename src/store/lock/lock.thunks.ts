@@ -87,6 +87,30 @@ export function refreshLockKeys(): AppThunk<Promise<boolean>> {
   };
 }
 
+/** Erases the keys of depots that are no longer in the user's directory. */
+export function pruneLockKeys(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, services) => {
+    const userId = selectUserId(getState());
+    if (!userId) {
+      return;
+    }
+    const entries = Object.entries(await readKeys(services, userId));
+    const retainedEntries = entries.filter(([depotId]) =>
+      selectDepot(getState(), depotId),
+    );
+    if (
+      retainedEntries.length < entries.length &&
+      selectUserId(getState()) === userId
+    ) {
+      await writeKeys(
+        services,
+        userId,
+        Object.fromEntries(retainedEntries),
+      ).catch(services.crashReporter.recordError);
+    }
+  };
+}
+
 export function eraseLockKeys(userId: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, services) => removeKeys(services, userId);
 }

@@ -5,13 +5,14 @@ import {
   switchDepot,
 } from '../../../src/store/directory/directory.thunks';
 import {selectVehicle} from '../../../src/store/fleet/fleet.selectors';
-import {writeKeys} from '../../../src/store/lock/keyStorage';
+import {readKeys, writeKeys} from '../../../src/store/lock/keyStorage';
 import {KEY_CHECK_INTERVAL_MS} from '../../../src/store/lock/lock.listener';
 import {
   readLockKeys,
   refreshLockKeys,
 } from '../../../src/store/lock/lock.thunks';
 import {signOut} from '../../../src/store/session/session.thunks';
+import {getAdmin} from '../../support/admin';
 import {
   createLockScenario,
   sendLockCommand,
@@ -97,6 +98,20 @@ describe('key storage', () => {
     await phone.dispatch(refreshLockKeys());
 
     expect([...secureStorage.entries.keys()].join()).not.toContain('lockKeys');
+  });
+
+  it('erases the keys of a deleted depot when no depot remains', async () => {
+    const {phone, user, depot} = await createLockScenario();
+    const readDepotIds = async () =>
+      Object.keys(await readKeys(phone.device.services, user.id));
+    await getAdmin().firestore.doc(`depots/${depot.depotId}`).delete();
+
+    await phone.dispatch(refreshDirectory());
+    await waitUntil(
+      async () => !(await readDepotIds()).includes(depot.depotId),
+    );
+
+    expect(await readDepotIds()).toEqual([]);
   });
 
   it('gives the next user on the phone none of the keys', async () => {
