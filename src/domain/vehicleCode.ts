@@ -95,7 +95,34 @@ export function findVehicleByCode<Vehicle extends Coded>(
     : undefined;
 }
 
-/** Returns whole-code matches, then prefix matches, then substring matches. */
+/** For the normalized code MP0217, the short forms are 217, 0217, MP217 and MPO217. */
+function buildShortFormPattern(query: string): RegExp {
+  const source = query
+    .replace(/\D(?=\d)/g, letter => `${letter}0*`)
+    .replaceAll('O', '[O0]');
+  return new RegExp(`(^|\\D)0*${source}$`);
+}
+
+/**
+ * Returns the only vehicle whose code `input` abbreviates by omitting its letters
+ * or leading zeros. The letter O also matches a zero.
+ */
+export function findVehicleByShortForm<Vehicle extends Coded>(
+  vehicles: readonly Vehicle[],
+  input: string,
+): Vehicle | undefined {
+  const query = normalizeVehicleCode(input);
+  if (!hasDigit(query) || query.length > MAX_SPELLING_LENGTH) {
+    return undefined;
+  }
+  const pattern = buildShortFormPattern(query);
+  const matches = vehicles.filter(({code}) =>
+    pattern.test(normalizeVehicleCode(code)),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Returns whole-code matches, then short-form, prefix and substring matches. */
 export function searchVehiclesByCode<Vehicle extends Coded>(
   vehicles: readonly Vehicle[],
   input: string,
@@ -105,22 +132,29 @@ export function searchVehiclesByCode<Vehicle extends Coded>(
     return [];
   }
   const query = normalizeVehicleCode(input);
+  const shortFormPattern = buildShortFormPattern(query);
   const wholeMatches: Vehicle[] = [];
+  const shortFormMatches: Vehicle[] = [];
   const prefixMatches: Vehicle[] = [];
   const substringMatches: Vehicle[] = [];
   for (const vehicle of vehicles) {
     const code = normalizeVehicleCode(vehicle.code);
     if (wholeCodes.includes(code)) {
       wholeMatches.push(vehicle);
+    } else if (shortFormPattern.test(code)) {
+      shortFormMatches.push(vehicle);
     } else if (code.startsWith(query)) {
       prefixMatches.push(vehicle);
     } else if (code.includes(query)) {
       substringMatches.push(vehicle);
     }
   }
-  return [wholeMatches, prefixMatches, substringMatches].flatMap(matches =>
-    matches.sort(compareByCode),
-  );
+  return [
+    wholeMatches,
+    shortFormMatches,
+    prefixMatches,
+    substringMatches,
+  ].flatMap(matches => matches.sort(compareByCode));
 }
 
 function listSpellings(candidate: string): string[] {

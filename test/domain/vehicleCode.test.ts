@@ -1,5 +1,6 @@
 import {
   findVehicleByCode,
+  findVehicleByShortForm,
   listCodeSpellings,
   searchVehiclesByCode,
 } from '../../src/domain/vehicleCode';
@@ -68,12 +69,33 @@ describe('findVehicleByCode', () => {
   });
 });
 
+describe('findVehicleByShortForm', () => {
+  const fleet = buildFleet('MP-0217', 'SC-1217', 'CR-0031', 'EB-0031', 'VAN');
+
+  it.each(['217', '0217', 'mp 217', 'MP-O217'])(
+    'finds MP-0217 from %j',
+    input => {
+      expect(findVehicleByShortForm(fleet, input)?.code).toBe('MP-0217');
+    },
+  );
+
+  it.each([
+    ['empty input', ' '],
+    ['the end of a number', '17'],
+    ['the start of a number', 'MP-021'],
+    ['other letters', 'EB-217'],
+    ['a number that two vehicles share', '31'],
+  ])('finds nothing for %s', (_description, input) => {
+    expect(findVehicleByShortForm(fleet, input)).toBeUndefined();
+  });
+});
+
 describe('searchVehiclesByCode', () => {
-  it('ranks a whole code before a prefix before a substring', () => {
-    const fleet = buildFleet('0-42', '420', '7', '4_2');
+  it('ranks a whole code, a short form, a prefix and a substring in that order', () => {
+    const fleet = buildFleet('1-42', '420', '7', 'SC-0042', '4_2');
 
     expect(searchVehiclesByCode(fleet, '42')).toEqual(
-      buildFleet('4_2', '420', '0-42'),
+      buildFleet('4_2', 'SC-0042', '420', '1-42'),
     );
   });
 

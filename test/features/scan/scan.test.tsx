@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {selectActiveDepotId} from '../../../src/store/directory/directory.selectors';
 import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {
@@ -64,6 +65,29 @@ describe('scanning one vehicle', () => {
     expect(await findVehicleHeading('CR-0031')).toBeOnTheScreen();
   });
 
+  it('keeps the first vehicle when another code arrives before the next render', async () => {
+    await renderScanner();
+    const scanner = await screen.findByTestId('code-scanner');
+
+    act(() => {
+      fireEvent(scanner, 'scan', 'SC-1042');
+      fireEvent(scanner, 'scan', 'https://example.com/');
+    });
+
+    expect(await findVehicleHeading('SC-1042')).toBeOnTheScreen();
+  });
+
+  it('ignores the camera while the user types a code', async () => {
+    await renderScanner();
+    const scanner = await screen.findByTestId('code-scanner');
+    await enterText('Vehicle code', 'SC-10');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    fireEvent(scanner, 'scan', 'CR-0031');
+
+    expect(screen.getByLabelText('Vehicle code')).toHaveDisplayValue('SC-10');
+  });
+
   it('starts a continuous scan with the vehicle that is shown', async () => {
     await renderScanner();
     await scanCode('SC-1042');
@@ -86,10 +110,10 @@ describe('scanning one vehicle', () => {
     expect(await findVehicleHeading('EB-2001')).toBeOnTheScreen();
   });
 
-  it('finds a typed code however it is cased and spaced', async () => {
+  it.each([' sc 1042', '1042'])('finds the typed code %j', async text => {
     await renderScanner();
 
-    await enterText('Vehicle code', ' sc 1042');
+    await enterText('Vehicle code', text);
     fireEvent(screen.getByLabelText('Vehicle code'), 'submitEditing');
 
     expect(await findVehicleHeading('SC-1042')).toBeOnTheScreen();
@@ -118,6 +142,7 @@ describe('a code outside the active depot', () => {
 
   it.each([
     ['zz-9', 'No vehicle in your depots has the code ZZ-9.'],
+    ['1042', 'No vehicle in your depots has the code 1042.'],
     ['https://example.com/', 'Not a vehicle code'],
   ])('explains %s', async (text, expectedMessage) => {
     await renderScanner();

@@ -68,4 +68,14 @@ describe('the scanner camera', () => {
     await pressButton('Turn torch off');
     expect(await findScanner()).toHaveProp('isTorchOn', false);
   });
+
+  it('keeps the torch setting for the next visit', async () => {
+    await renderScanner();
+    await pressButton('Turn torch on');
+    await pressTab('Settings');
+
+    await pressTab('Scan');
+
+    expect(await findScanner()).toHaveProp('isTorchOn', true);
+  });
 });

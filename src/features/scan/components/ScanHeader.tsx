@@ -43,6 +43,7 @@ export function ScanHeader() {
 
 const useStyles = createStyles(colors => ({
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,9 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {
   findVehicleByCode,
+  findVehicleByShortForm,
   listCodeSpellings,
 } from '../../../domain/vehicleCode';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
@@ -38,7 +39,14 @@ export function useScan() {
   const [typedText, setTypedText] = useState('');
   const [result, setResult] = useState<ScanResult | null>(null);
 
-  const clearResult = useCallback(() => setResult(null), []);
+  // Several frames can arrive before the render that follows the first.
+  const latestResult = useRef(result);
+
+  const showResult = useCallback((nextResult: ScanResult | null) => {
+    latestResult.current = nextResult;
+    setResult(nextResult);
+  }, []);
+  const clearResult = useCallback(() => showResult(null), [showResult]);
   useFocusEffect(useCallback(() => clearResult, [clearResult]));
 
   // A code scanned during the depot's first load is matched when the vehicles arrive.
@@ -64,34 +72,45 @@ export function useScan() {
       clearResult();
       batch.addVehicle(vehicle);
     } else {
-      setResult({type: 'vehicle', vehicle});
+      showResult({type: 'vehicle', vehicle});
       haptics.playFeedback('success');
       Keyboard.dismiss();
     }
   }
 
-  function submitCode(input: string) {
-    const vehicle = findVehicle(input);
+  function submitCode(input: string, vehicle = findVehicle(input)) {
     if (vehicle) {
       acceptVehicle(vehicle);
     } else if (input.trim() !== '') {
-      setResult({type: 'unmatched', input});
+      showResult({type: 'unmatched', input});
       haptics.playFeedback('warning');
     }
   }
 
+  function submitTypedText() {
+    const vehicles = selectVehicles(store.getState());
+    submitCode(
+      typedText,
+      findVehicleByCode(vehicles, typedText) ??
+        findVehicleByShortForm(vehicles, typedText),
+    );
+  }
+
   function handleFrame(text: string) {
-    if (!isNewScan(text, clock.getTimeMs())) {
+    // A neighbour's code must not replace the one that the user is typing.
+    const isTyping = typedText !== '' && Keyboard.isVisible();
+    if (isTyping || !isNewScan(text, clock.getTimeMs())) {
       return;
     }
-    if (result?.type !== 'vehicle') {
+    const shownResult = latestResult.current;
+    if (shownResult?.type !== 'vehicle') {
       submitCode(text);
       return;
     }
     const code = findVehicle(text)?.code ?? listCodeSpellings(text)[0];
-    const isOtherCode = code !== undefined && code !== result.vehicle.code;
-    setResult({
-      ...result,
+    const isOtherCode = code !== undefined && code !== shownResult.vehicle.code;
+    showResult({
+      ...shownResult,
       pendingScan: isOtherCode ? {input: text, code} : undefined,
     });
   }
@@ -105,7 +124,7 @@ export function useScan() {
     acceptVehicle,
     clearResult,
     submitCode,
-    submitTypedText: () => submitCode(typedText),
+    submitTypedText,
     changeTypedText(text: string) {
       setTypedText(text);
       clearResult();

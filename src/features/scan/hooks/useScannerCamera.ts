@@ -9,7 +9,6 @@ import {
 } from '../../../store/permissions/permissions.thunks';
 
 export type CameraProblem = 'requestable' | 'blocked' | 'unavailable';
-export type ScannerCamera = ReturnType<typeof useScannerCamera>;
 
 /** Requests the camera permission on mount, which is the first visit to the tab. */
 export function useScannerCamera() {
@@ -26,14 +25,8 @@ export function useScannerCamera() {
     dispatch(requestPermission('camera'));
   }, [dispatch]);
 
-  useFocusEffect(
-    useCallback(() => {
-      return () => {
-        setIsTorchOn(false);
-        setIsUnavailable(false);
-      };
-    }, []),
-  );
+  // The next visit tries the camera again.
+  useFocusEffect(useCallback(() => () => setIsUnavailable(false), []));
 
   function getProblem(): CameraProblem | null {
     if (permissionStatus !== 'granted') {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Screen} from '../../../shared/components';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
@@ -10,6 +10,9 @@ import {ScanHeader} from '../components/ScanHeader';
 import {ScanPanel} from '../components/ScanPanel';
 import {ViewfinderFrame} from '../components/ViewfinderFrame';
 import {useScan} from '../hooks/useScan';
+
+/** Extends the picture behind the header and the controls, keeping it centred on the frame. */
+const CAMERA_OVERSCAN = 128;
 
 export function ScanScreen() {
   const {t} = useTranslation();
@@ -34,19 +37,21 @@ export function ScanScreen() {
 
   return (
     <Screen isScrollable={false}>
-      <View style={[StyleSheet.absoluteFill, styles.camera]}>
-        {!camera.problem && (
-          <CodeScannerView
-            isActive={camera.isActive}
-            isTorchOn={camera.isTorchOn}
-            onScan={scan.handleFrame}
-            onUnavailable={camera.reportUnavailable}
-          />
-        )}
-      </View>
       <ScanHeader />
       <View style={styles.viewfinder}>
-        {isAwaitingScan && renderGuidance()}
+        <View style={styles.camera}>
+          {!camera.problem && (
+            <CodeScannerView
+              isActive={camera.isActive}
+              isTorchOn={camera.isTorchOn}
+              onScan={scan.handleFrame}
+              onUnavailable={camera.reportUnavailable}
+            />
+          )}
+        </View>
+        <View style={styles.guidance}>
+          {isAwaitingScan && renderGuidance()}
+        </View>
       </View>
       <ScreenToastHost />
       <ScanControls scan={scan} />
@@ -56,6 +61,13 @@ export function ScanScreen() {
 }
 
 const useStyles = createStyles(colors => ({
-  camera: {backgroundColor: colors.headerBackground},
-  viewfinder: {flex: 1, overflow: 'hidden', pointerEvents: 'box-none'},
+  viewfinder: {flex: 1},
+  camera: {
+    position: 'absolute',
+    top: -CAMERA_OVERSCAN,
+    bottom: -CAMERA_OVERSCAN,
+    width: '100%',
+    backgroundColor: colors.headerBackground,
+  },
+  guidance: {flex: 1, overflow: 'hidden', pointerEvents: 'box-none'},
 }));

@@ -18,13 +18,13 @@ export const scan: Translation['scan'] = {
     requestable: {
       title: 'Escanea con la cámara',
       message:
-        'Permite la cámara para leer códigos QR o escribe el código abajo.',
+        'Permite el acceso a la cámara para leer códigos QR o escribe el código abajo.',
       action: 'Permitir cámara',
     },
     blocked: {
-      title: 'La cámara no tiene permiso',
+      title: 'Sin acceso a la cámara',
       message:
-        'Permite la cámara a Fleetwright en Ajustes o escribe el código abajo.',
+        'Permite el acceso a la cámara en Ajustes o escribe el código abajo.',
       action: 'Abrir Ajustes',
     },
     unavailable: {

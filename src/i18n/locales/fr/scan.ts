@@ -59,7 +59,7 @@ export const scan: Translation['scan'] = {
     notLoaded: {
       title: '{{code}} n’a pas pu être vérifié',
       message:
-        '{{depot}} n’est pas encore sur votre téléphone. Connectez-vous pour le charger.',
+        '{{depot}} n’est pas encore sur votre téléphone. Retrouvez du réseau pour le charger.',
     },
     failed: {
       title: '{{code}} n’est pas à {{depot}}',
