@@ -11,6 +11,6 @@ export function formatVehicleCodes(vehicles: Vehicle[], t: TFunction): string {
     .join(', ');
   const remainingCount = vehicles.length - MAX_LISTED_CODE_COUNT;
   return remainingCount > 0
-    ? t('bulk.moreCodes', {codes, remainingCount})
+    ? t('bulk.moreCodes', {codes, count: remainingCount})
     : codes;
 }

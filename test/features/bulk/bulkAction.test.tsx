@@ -48,13 +48,15 @@ describe('a bulk state change', () => {
 
     await pressState('In transit');
 
-    await screen.findByText('1 vehicle set to In transit. 1 rented left out.');
+    await screen.findByText(
+      '1 vehicle set to In transit. 1 rented vehicle left out.',
+    );
     expect(getStateIds()).toEqual(['in_transit', 'in_rental']);
   });
 
   it('includes rented vehicles on request', async () => {
     const {getStateIds} = await renderBulkAction([RENTED]);
-    await screen.findByText(/Every selected vehicle is rented/);
+    await screen.findByText('This vehicle is rented');
 
     await pressControl('switch', 'Include 1 rented vehicle');
     await pressState('In transit');

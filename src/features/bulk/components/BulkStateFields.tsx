@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Callout, SwitchCard} from '../../../shared/components';
+import {Callout, EmptyState, SwitchCard} from '../../../shared/components';
 import {StateGrid} from '../../vehicles/components/StateGrid';
 import {formatVehicleCodes} from '../formatVehicleCodes';
 import type {BulkState} from '../hooks/useBulkState';
@@ -11,23 +11,26 @@ interface BulkStateFieldsProps {
 export function BulkStateFields({bulkState}: BulkStateFieldsProps) {
   const {t} = useTranslation();
   const {targetCount, rentedVehicles} = bulkState;
+  const rentedCount = rentedVehicles.length;
 
   return (
     <>
-      {rentedVehicles.length > 0 && (
+      {rentedCount > 0 && (
         <SwitchCard
           icon="person"
           tone="location"
-          title={t('bulk.state.includeRented', {count: rentedVehicles.length})}
+          title={t('bulk.state.includeRented', {count: rentedCount})}
           subtitle={formatVehicleCodes(rentedVehicles, t)}
           isOn={bulkState.includesRented}
           onChange={bulkState.setIncludesRented}
         />
       )}
       {targetCount === 0 ? (
-        <Callout
-          icon="information-circle-outline"
-          message={t('bulk.state.allRented')}
+        <EmptyState
+          illustration={{icon: 'person'}}
+          tone="location"
+          title={t('bulk.state.allRented', {count: rentedCount})}
+          message={t('bulk.state.allRentedHint', {count: rentedCount})}
         />
       ) : (
         <>

@@ -15,8 +15,6 @@ interface BulkTasksOptions {
   onApplied(): void;
 }
 
-export type BulkTasks = ReturnType<typeof useBulkTasks>;
-
 export function useBulkTasks({vehicles, onApplied}: BulkTasksOptions) {
   const {t} = useTranslation();
   const {showToast} = useToast();

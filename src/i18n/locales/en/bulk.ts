@@ -1,7 +1,8 @@
 export const bulk = {
   title_one: '{{count, number}} vehicle',
   title_other: '{{count, number}} vehicles',
-  moreCodes: '{{codes}} and {{remainingCount, number}} more',
+  moreCodes_one: '{{codes}} and {{count, number}} more',
+  moreCodes_other: '{{codes}} and {{count, number}} more',
   action: 'Action',
   missing_one:
     '{{count, number}} vehicle is no longer in this depot and is left out.',
@@ -13,12 +14,15 @@ export const bulk = {
     hint_other: 'One tap sets the state of {{count, number}} vehicles.',
     includeRented_one: 'Include {{count, number}} rented vehicle',
     includeRented_other: 'Include {{count, number}} rented vehicles',
-    allRented:
-      'Every selected vehicle is rented. Include them to change their state.',
+    allRented_one: 'This vehicle is rented',
+    allRented_other: 'These vehicles are all rented',
+    allRentedHint_one: 'Include it with the switch above to change its state.',
+    allRentedHint_other:
+      'Include them with the switch above to change their state.',
     applied_one: '{{count, number}} vehicle set to {{state}}.',
     applied_other: '{{count, number}} vehicles set to {{state}}.',
-    excluded_one: '{{count, number}} rented left out.',
-    excluded_other: '{{count, number}} rented left out.',
+    excluded_one: '{{count, number}} rented vehicle left out.',
+    excluded_other: '{{count, number}} rented vehicles left out.',
     unchanged: 'Nothing to change: the state is already {{state}}.',
     restored_one: '{{count, number}} vehicle is back to its previous state.',
     restored_other:

@@ -3,7 +3,8 @@ import type {Translation} from '../en';
 export const bulk: Translation['bulk'] = {
   title_one: '{{count, number}} vehículo',
   title_other: '{{count, number}} vehículos',
-  moreCodes: '{{codes}} y {{remainingCount, number}} más',
+  moreCodes_one: '{{codes}} y {{count, number}} más',
+  moreCodes_other: '{{codes}} y {{count, number}} más',
   action: 'Acción',
   missing_one:
     '{{count, number}} vehículo ya no está en esta base y queda fuera.',
@@ -15,12 +16,16 @@ export const bulk: Translation['bulk'] = {
     hint_other: 'Un toque cambia el estado de {{count, number}} vehículos.',
     includeRented_one: 'Incluir {{count, number}} vehículo alquilado',
     includeRented_other: 'Incluir {{count, number}} vehículos alquilados',
-    allRented:
-      'Todos los vehículos elegidos están alquilados. Inclúyelos para cambiar su estado.',
+    allRented_one: 'Este vehículo está alquilado',
+    allRented_other: 'Todos estos vehículos están alquilados',
+    allRentedHint_one:
+      'Inclúyelo con el interruptor de arriba para cambiar su estado.',
+    allRentedHint_other:
+      'Inclúyelos con el interruptor de arriba para cambiar su estado.',
     applied_one: '{{count, number}} vehículo pasa a {{state}}.',
     applied_other: '{{count, number}} vehículos pasan a {{state}}.',
-    excluded_one: '{{count, number}} alquilado excluido.',
-    excluded_other: '{{count, number}} alquilados excluidos.',
+    excluded_one: 'Se omite {{count, number}} alquilado.',
+    excluded_other: 'Se omiten {{count, number}} alquilados.',
     unchanged: 'Nada que cambiar: el estado ya es {{state}}.',
     restored_one: '{{count, number}} vehículo vuelve a su estado anterior.',
     restored_other: '{{count, number}} vehículos vuelven a su estado anterior.',

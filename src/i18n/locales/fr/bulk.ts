@@ -3,7 +3,8 @@ import type {Translation} from '../en';
 export const bulk: Translation['bulk'] = {
   title_one: '{{count, number}} véhicule',
   title_other: '{{count, number}} véhicules',
-  moreCodes: '{{codes}} et {{remainingCount, number}} de plus',
+  moreCodes_one: '{{codes}} et {{count, number}} autre',
+  moreCodes_other: '{{codes}} et {{count, number}} autres',
   action: 'Action',
   missing_one:
     '{{count, number}} véhicule n’est plus dans ce dépôt et est exclu.',
@@ -15,13 +16,15 @@ export const bulk: Translation['bulk'] = {
     hint_other: 'Un appui change l’état de {{count, number}} véhicules.',
     includeRented_one: 'Inclure {{count, number}} véhicule loué',
     includeRented_other: 'Inclure {{count, number}} véhicules loués',
-    allRented:
-      'Tous les véhicules choisis sont loués. Incluez-les pour changer leur état.',
+    allRented_one: 'Ce véhicule est en location',
+    allRented_other: 'Tous ces véhicules sont en location',
+    allRentedHint_one: 'Activez l’option ci-dessus pour changer son état.',
+    allRentedHint_other: 'Activez l’option ci-dessus pour changer leur état.',
     applied_one: '{{count, number}} véhicule passé à «\u00A0{{state}}\u00A0».',
     applied_other:
       '{{count, number}} véhicules passés à «\u00A0{{state}}\u00A0».',
-    excluded_one: '{{count, number}} loué exclu.',
-    excluded_other: '{{count, number}} loués exclus.',
+    excluded_one: '{{count, number}} véhicule loué ignoré.',
+    excluded_other: '{{count, number}} véhicules loués ignorés.',
     unchanged: 'Rien à changer\u00A0: l’état est déjà «\u00A0{{state}}\u00A0».',
     restored_one: '{{count, number}} véhicule a retrouvé son état précédent.',
     restored_other:
