@@ -1,6 +1,10 @@
 import type {LockCharacteristic} from '../../src/domain/lock/gattProfile';
 import {deriveVehicleSecret} from '../../src/domain/lock/keyDerivation';
 import type {
+  LockAction,
+  RadioFailureReason,
+} from '../../src/domain/lock/lockCommand';
+import type {
   BluetoothTransport,
   LockLink,
   RadioStatus,
@@ -26,6 +30,8 @@ export function createSimulatedBluetooth() {
     areVehiclesInRange: createObservableValue(true),
     areVehiclesMoving: createObservableValue(false),
     areLocksJammed: createObservableValue(false),
+    unsupportedAction: createObservableValue<LockAction | null>(null),
+    scanFailureReason: createObservableValue<RadioFailureReason | null>(null),
     /** The delay of each link operation. A command takes six. */
     latencyMs: createObservableValue(0),
     vehicleClockOffsetMs: createObservableValue(0),
@@ -48,6 +54,7 @@ export function createSimulatedBluetooth() {
         getTimeMs: () => Date.now() + controls.vehicleClockOffsetMs.get(),
         isMoving: controls.areVehiclesMoving.get,
         isJammed: controls.areLocksJammed.get,
+        supportsAction: action => action !== controls.unsupportedAction.get(),
       });
     locksByBleId.set(bleId, lock);
     return lock;
@@ -85,7 +92,13 @@ export function createSimulatedBluetooth() {
     }
 
     return {
-      scan: () => simulateOperation('scan'),
+      async scan() {
+        const failureReason = controls.scanFailureReason.get();
+        if (failureReason) {
+          throw new BluetoothError(failureReason);
+        }
+        await simulateOperation('scan');
+      },
       connect: () => simulateOperation('connect'),
       async readFrame(characteristic) {
         await simulateOperation(characteristic);

@@ -32,6 +32,7 @@ interface LockHardware {
   getTimeMs(): number;
   isMoving(): boolean;
   isJammed(): boolean;
+  supportsAction(action: LockAction): boolean;
 }
 
 export type SimulatedLock = ReturnType<typeof createSimulatedLock>;
@@ -58,7 +59,7 @@ export function createSimulatedLock(hardware: LockHardware) {
     if (hardware.getTimeMs() >= getGrantExpiry(grant)) {
       return 'keyExpired';
     }
-    if (!action) {
+    if (!action || !hardware.supportsAction(action)) {
       return 'unsupportedAction';
     }
     if (

@@ -1,4 +1,8 @@
 import type {LatLng} from '../../../src/domain/geo';
+import type {
+  LockAction,
+  RadioFailureReason,
+} from '../../../src/domain/lock/lockCommand';
 import type {RadioStatus} from '../../../src/services/bluetooth/bluetooth.types';
 import type {PermissionStatus} from '../../../src/services/permissions/permissions.types';
 import type {FakeDevice} from '../../fakes/createFakeDevice';
@@ -18,6 +22,10 @@ export interface DeviceSettings {
   radioStatus: RadioStatus;
   areVehiclesInRange: boolean;
   areVehiclesMoving: boolean;
+  areLocksJammed: boolean;
+  unsupportedLockAction: LockAction | null;
+  vehicleClockOffsetMs: number;
+  bluetoothScanFailureReason: RadioFailureReason | null;
   bluetoothLatencyMs: number;
   bluetoothPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
@@ -51,6 +59,10 @@ export function createSettings(
     radioStatus: bluetooth.radioStatus,
     areVehiclesInRange: bluetooth.areVehiclesInRange,
     areVehiclesMoving: bluetooth.areVehiclesMoving,
+    areLocksJammed: bluetooth.areLocksJammed,
+    unsupportedLockAction: bluetooth.unsupportedAction,
+    vehicleClockOffsetMs: bluetooth.vehicleClockOffsetMs,
+    bluetoothScanFailureReason: bluetooth.scanFailureReason,
     bluetoothLatencyMs: bluetooth.latencyMs,
     bluetoothPermission: permissions.statuses.bluetooth,
     cameraPermission: permissions.statuses.camera,

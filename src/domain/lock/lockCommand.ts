@@ -11,6 +11,9 @@ export interface LockState {
 export type VehicleRefusalReason =
   'keyRejected' | 'keyExpired' | 'moving' | 'unsupportedAction';
 
+/** The vehicle executed the command without reaching the requested state. */
+type MechanismFailureReason = 'jammed' | 'bayOpen';
+
 const RADIO_FAILURE_REASONS = [
   'radioOff',
   'radioUnsupported',
@@ -34,8 +37,7 @@ export type LockFailureReason =
   | 'noResponse'
   /** The command may have been executed, but no authentic response arrived. */
   | 'unconfirmed'
-  /** The vehicle executed the command without reaching the requested state. */
-  | 'jammed';
+  | MechanismFailureReason;
 
 export type LockResult =
   {status: 'confirmed'} | {status: 'failed'; reason: LockFailureReason};
@@ -46,16 +48,23 @@ export type LockOutcome = LockResult | {status: 'cancelled'};
 export const LOCK_STEPS = ['scanning', 'connecting', 'confirming'] as const;
 export type LockStep = (typeof LOCK_STEPS)[number];
 
-export function hasReachedState(action: LockAction, state: LockState): boolean {
+/** Returns null when the reported state is the one that `action` requests. */
+export function findMechanismFailure(
+  action: LockAction,
+  {isLocked, isBatteryBayOpen}: LockState,
+): MechanismFailureReason | null {
   switch (action) {
     case 'lock':
-      return state.isLocked;
+      if (isBatteryBayOpen) {
+        return 'bayOpen';
+      }
+      return isLocked ? null : 'jammed';
     case 'unlock':
-      return !state.isLocked;
+      return isLocked ? 'jammed' : null;
     case 'open_battery':
-      return state.isBatteryBayOpen;
+      return isBatteryBayOpen ? null : 'jammed';
     case 'ring':
-      return true;
+      return null;
   }
 }
 

@@ -1,5 +1,9 @@
 import {concatBytes} from '@noble/hashes/utils.js';
-import {hasReachedState, type LockAction, type LockResult} from './lockCommand';
+import {
+  findMechanismFailure,
+  type LockAction,
+  type LockResult,
+} from './lockCommand';
 import {
   ACTION_CODES,
   areMacsEqual,
@@ -60,16 +64,14 @@ export function decodeResponse(
   }
   if (statusCode !== STATUS_CODES.executed) {
     const refusal = SIGNED_REFUSALS.find(
-      reason => STATUS_CODES[reason] === statusCode,
+      name => STATUS_CODES[name] === statusCode,
     );
     return {status: 'failed', reason: refusal ?? 'unconfirmed'};
   }
 
-  const state = {
+  const reason = findMechanismFailure(action, {
     isLocked: lockedFlag === 1,
     isBatteryBayOpen: batteryBayFlag === 1,
-  };
-  return hasReachedState(action, state)
-    ? {status: 'confirmed'}
-    : {status: 'failed', reason: 'jammed'};
+  });
+  return reason ? {status: 'failed', reason} : {status: 'confirmed'};
 }

@@ -25,5 +25,6 @@ export const LOCK_FAILURES: Record<LockFailureReason, FailurePresentation> = {
   unconfirmed: {icon: {mdi: 'lock-question'}},
   moving: {icon: 'speedometer'},
   jammed: {icon: {mdi: 'lock-alert'}},
+  bayOpen: {icon: {mdi: 'battery-alert'}},
   unsupportedAction: {icon: 'ban', isPermanent: true},
 };

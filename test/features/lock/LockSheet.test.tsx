@@ -200,7 +200,7 @@ describe('lock sheet failures', () => {
     permissions.statuses.bluetooth.set('blocked');
 
     await pressButton('Unlock');
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
 
     expect(
       screen.getByText('Bluetooth access is not allowed.'),

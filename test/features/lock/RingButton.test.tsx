@@ -29,7 +29,7 @@ describe('Ring', () => {
 
     await pressButton('Ring');
     await screen.findByText('SC-1042: Bluetooth is off.');
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
 
     expect(phone.device.services.permissions.openedSettingsPages).toEqual([
       'bluetooth',

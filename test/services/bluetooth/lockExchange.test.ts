@@ -59,6 +59,8 @@ describe('runLockExchange', () => {
     ['radioStatus', 'off', 'radioOff'],
     ['radioStatus', 'unauthorized', 'permissionDenied'],
     ['radioStatus', 'unsupported', 'radioUnsupported'],
+    ['scanFailureReason', 'scanThrottled', 'scanThrottled'],
+    ['unsupportedAction', 'open_battery', 'unsupportedAction'],
     ['areVehiclesMoving', true, 'moving'],
     ['areLocksJammed', true, 'jammed'],
     ['vehicleClockOffsetMs', DAY_MS, 'keyExpired'],
@@ -100,6 +102,17 @@ describe('runLockExchange', () => {
       expect(lock.executedActions).toEqual(expectedActions);
     },
   );
+
+  it('does not confirm a lock that leaves the battery bay open', async () => {
+    const {bluetooth, lock, runExchange} = createExchange();
+    lock.state.isBatteryBayOpen = true;
+    bluetooth.areLocksJammed.set(true);
+
+    expect(await runExchange('lock')).toEqual({
+      status: 'failed',
+      reason: 'bayOpen',
+    });
+  });
 
   it('reads the response again while it is pending', async () => {
     const {lock, runExchange} = createExchange();

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {LockAction} from '../../../domain/lock/lockCommand';
+import type {LoggedLockAction} from '../../../domain/lockEvent';
 import {
   getVehicleTypeSpec,
   type VehicleType,
@@ -12,7 +12,7 @@ import {LockActionTile} from './LockActionTile';
 
 interface LockActionPickerProps {
   vehicleType: VehicleType;
-  onSelect(action: LockAction): void;
+  onSelect(action: LoggedLockAction): void;
 }
 
 export function LockActionPicker({

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {LockAction} from '../../../domain/lock/lockCommand';
+import type {LoggedLockAction} from '../../../domain/lockEvent';
 import {AppText, Icon, Touchable} from '../../../shared/components';
 import {
   useControlVariant,
@@ -10,7 +10,7 @@ import {RADIUS, SPACING} from '../../../theme';
 import {FILLED_ACTION_ICONS} from '../actionIcons';
 
 interface LockActionTileProps {
-  action: LockAction;
+  action: LoggedLockAction;
   variant: ControlVariant;
   onPress(): void;
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {LockAction} from '../../../domain/lock/lockCommand';
+import type {LoggedLockAction} from '../../../domain/lockEvent';
 import {Button, ButtonRow} from '../../../shared/components';
 import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import type {LockSheetState} from '../hooks/useLockSheet';
@@ -7,8 +7,8 @@ import {LOCK_FAILURES} from '../lockFailures';
 
 interface LockSheetFooterProps {
   state: LockSheetState | null;
-  onConfirm(action: LockAction): void;
-  onRetry(action: LockAction): void;
+  onConfirm(action: LoggedLockAction): void;
+  onRetry(action: LoggedLockAction): void;
   onClose(): void;
 }
 

@@ -19,7 +19,7 @@ export function RingButton({
   isIconOnly = false,
 }: RingButtonProps) {
   const {t} = useTranslation();
-  const {progress, runCommand} = useLockCommand(vehicleId);
+  const {progress, runCommand} = useLockCommand<'ring'>(vehicleId);
   const showResultToast = useLockResultToast(vehicleId);
   const isRunning = progress?.status === 'running';
 

@@ -4,19 +4,22 @@ import type {
   LockResult,
   LockStep,
 } from '../../../domain/lock/lockCommand';
+import type {LoggedLockAction} from '../../../domain/lockEvent';
 import {useAppDispatch} from '../../../store/hooks';
 import {runLockCommand} from '../../../store/lock/runLockCommand';
 import {useLockResultToast} from './useLockResultToast';
 
-export type LockProgress = {action: LockAction} & (
+export type LockProgress<Action = LoggedLockAction> = {action: Action} & (
   {status: 'running'; step: LockStep} | LockResult
 );
 
 /** Runs Bluetooth commands on one vehicle. Unmounting cancels a running one. */
-export function useLockCommand(vehicleId: string) {
+export function useLockCommand<Action extends LockAction = LoggedLockAction>(
+  vehicleId: string,
+) {
   const dispatch = useAppDispatch();
   const showResultToast = useLockResultToast(vehicleId);
-  const [progress, setProgress] = useState<LockProgress | null>(null);
+  const [progress, setProgress] = useState<LockProgress<Action> | null>(null);
   const activeController = useRef<AbortController | null>(null);
 
   /** Clears `progress`. A command that was already sent reports in a toast. */
@@ -28,7 +31,7 @@ export function useLockCommand(vehicleId: string) {
   useEffect(() => cancelCommand, [cancelCommand, vehicleId]);
 
   /** Resolves to null when cancelled, or when a command is already running. */
-  async function runCommand(action: LockAction): Promise<LockResult | null> {
+  async function runCommand(action: Action): Promise<LockResult | null> {
     if (activeController.current) {
       return null;
     }

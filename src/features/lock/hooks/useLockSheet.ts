@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {LockAction} from '../../../domain/lock/lockCommand';
+import type {LoggedLockAction} from '../../../domain/lockEvent';
 import type {Vehicle} from '../../../domain/vehicle';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {selectIsOffline} from '../../../store/connection/connection.slice';
@@ -8,17 +8,16 @@ import {useLockCommand, type LockProgress} from './useLockCommand';
 
 /** In status `rented`, `action` waits for the user's confirmation. */
 export type LockSheetState =
-  LockProgress | {action: LockAction; status: 'rented'};
+  LockProgress | {action: LoggedLockAction; status: 'rented'};
 
 export function useLockSheet(vehicle: Vehicle) {
   const {haptics} = useDependencies();
   const isOffline = useAppSelector(selectIsOffline);
   const {progress, runCommand} = useLockCommand(vehicle.id);
-  const [actionToConfirm, setActionToConfirm] = useState<LockAction | null>(
-    null,
-  );
+  const [actionToConfirm, setActionToConfirm] =
+    useState<LoggedLockAction | null>(null);
 
-  async function runAction(action: LockAction) {
+  async function runAction(action: LoggedLockAction) {
     setActionToConfirm(null);
     const result = await runCommand(action);
     if (result) {
@@ -26,7 +25,7 @@ export function useLockSheet(vehicle: Vehicle) {
     }
   }
 
-  function requestAction(action: LockAction) {
+  function requestAction(action: LoggedLockAction) {
     if (vehicle.rentalStatus === 'rented') {
       haptics.playFeedback('warning');
       setActionToConfirm(action);

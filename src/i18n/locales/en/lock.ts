@@ -1,7 +1,7 @@
 export const lock = {
   button: 'Lock / Unlock',
   subtitle: '{{type}} · over Bluetooth',
-  openSettings: 'Open settings',
+  openSettings: 'Open Settings',
   failureToast: '{{code}}: {{message}}',
   actions: {
     lock: {
@@ -27,9 +27,6 @@ export const lock = {
     },
     ring: {
       label: 'Ring',
-      confirm: 'Ring anyway',
-      title: 'Ring {{code}}',
-      running: 'Ringing {{code}}',
       confirmed: '{{code}} is ringing',
     },
   },
@@ -116,6 +113,10 @@ export const lock = {
     jammed: {
       message: 'The mechanism is stuck.',
       hint: 'Clear anything that blocks it, then retry. If it stays stuck, report the damage.',
+    },
+    bayOpen: {
+      message: 'The battery bay is still open.',
+      hint: 'Close it firmly, then retry. If it does not latch, report the damage.',
     },
     unsupportedAction: {
       message: 'This vehicle cannot do that over Bluetooth.',

@@ -1,9 +1,9 @@
 import type {Translation} from '../en';
 
 export const lock: Translation['lock'] = {
-  button: 'Abrir / Cerrar',
+  button: 'Cerradura',
   subtitle: '{{type}} · por Bluetooth',
-  openSettings: 'Abrir ajustes',
+  openSettings: 'Abrir Ajustes',
   failureToast: '{{code}}: {{message}}',
   actions: {
     lock: {
@@ -23,15 +23,12 @@ export const lock: Translation['lock'] = {
     open_battery: {
       label: 'Abrir el compartimento de la batería',
       confirm: 'Sí, abrir',
-      title: '{{code}}: abrir la batería',
-      running: '{{code}}: abriendo la batería',
+      title: '{{code}}: abrir compartimento',
+      running: '{{code}}: abriendo',
       confirmed: '{{code}}: compartimento abierto',
     },
     ring: {
       label: 'Hacer sonar',
-      confirm: 'Sí, hacer sonar',
-      title: '{{code}}: hacer sonar',
-      running: '{{code}}: haciendo sonar',
       confirmed: '{{code}} está sonando',
     },
   },
@@ -73,7 +70,7 @@ export const lock: Translation['lock'] = {
     },
     permissionDenied: {
       message: 'El acceso al Bluetooth no está permitido.',
-      hint: 'Permite Bluetooth o Dispositivos cercanos a Fleetwright y reintenta.',
+      hint: 'Da a Fleetwright el permiso de Bluetooth o Dispositivos cercanos y reintenta.',
     },
     locationOff: {
       message: 'La ubicación está desactivada.',
@@ -118,6 +115,10 @@ export const lock: Translation['lock'] = {
     jammed: {
       message: 'El mecanismo está atascado.',
       hint: 'Retira lo que lo obstruya y reintenta. Si sigue atascado, informa del daño.',
+    },
+    bayOpen: {
+      message: 'El compartimento de la batería sigue abierto.',
+      hint: 'Ciérralo bien y reintenta. Si no encaja, informa del daño.',
     },
     unsupportedAction: {
       message: 'Este vehículo no puede hacerlo por Bluetooth.',

@@ -28,10 +28,7 @@ export const lock: Translation['lock'] = {
       confirmed: '{{code}}\u00A0: trappe ouverte',
     },
     ring: {
-      label: 'Sonner',
-      confirm: 'Oui, sonner',
-      title: '{{code}}\u00A0: faire sonner',
-      running: '{{code}}\u00A0: appel',
+      label: 'Faire sonner',
       confirmed: '{{code}} sonne',
     },
   },
@@ -92,16 +89,16 @@ export const lock: Translation['lock'] = {
       hint: 'S’il en a un, demandez à votre superviseur de le faire enregistrer.',
     },
     noKey: {
-      message: 'Connectez-vous une fois pour renouveler les clés.',
+      message: 'Retrouvez du réseau pour renouveler les clés.',
       hint: 'Ce téléphone n’a pas encore la clé de ce véhicule. Elle se télécharge dès le retour du réseau.',
     },
     keyExpired: {
-      message: 'Connectez-vous une fois pour renouveler les clés.',
+      message: 'Retrouvez du réseau pour renouveler les clés.',
       hint: 'Le véhicule indique que votre clé a expiré. Elle se renouvelle dès le retour du réseau.',
     },
     keyRejected: {
       message: 'Le véhicule a refusé votre clé.',
-      hint: 'Connectez-vous pour renouveler les clés. Si cela se répète, prévenez votre superviseur.',
+      hint: 'Retrouvez du réseau pour renouveler les clés. Si cela se répète, prévenez votre superviseur.',
     },
     noResponse: {
       message: 'Le véhicule ne répond pas – rapprochez-vous.',
@@ -118,6 +115,10 @@ export const lock: Translation['lock'] = {
     jammed: {
       message: 'Le mécanisme est bloqué.',
       hint: 'Dégagez-le, puis réessayez. S’il reste bloqué, signalez le dommage.',
+    },
+    bayOpen: {
+      message: 'La trappe de batterie est encore ouverte.',
+      hint: 'Fermez-la bien, puis réessayez. Si elle ne tient pas, signalez le dommage.',
     },
     unsupportedAction: {
       message: 'Ce véhicule ne peut pas le faire par Bluetooth.',

@@ -1,0 +1,78 @@
+import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {DAY_MS} from '../../../src/domain/time';
+import {openLockSheet, pressSheetButton} from '../../browser/lockSheet';
+import {scene, type ScenarioContext} from '../../browser/scenario';
+import {
+  findVehicleDocument,
+  openVehiclePreview,
+} from '../../browser/vehicleScreens';
+
+const CODE = SHOWCASE_CODES.available;
+
+/** Each fault ends the exchange at an earlier step than the one before it. */
+const DEVICE_FAULTS = [
+  [
+    'lock-unsupported-action',
+    'unsupportedAction',
+    {unsupportedLockAction: 'open_battery'},
+  ],
+  ['lock-key-expired', 'keyExpired', {vehicleClockOffsetMs: 2 * DAY_MS}],
+  ['lock-radio-unsupported', 'radioUnsupported', {radioStatus: 'unsupported'}],
+  [
+    'lock-location-off',
+    'locationOff',
+    {bluetoothScanFailureReason: 'locationOff'},
+  ],
+  [
+    'lock-scan-throttled',
+    'scanThrottled',
+    {bluetoothScanFailureReason: 'scanThrottled'},
+  ],
+] as const;
+
+async function captureFailure(
+  context: ScenarioContext,
+  name: string,
+  reason: string,
+) {
+  await pressSheetButton(context, 'lock.actions.open_battery.label');
+  await context.page
+    .getByText(context.t(`lock.failures.${reason}.hint`))
+    .waitFor();
+  await context.capture(name);
+}
+
+async function reopenLockSheet(context: ScenarioContext) {
+  await pressSheetButton(context, 'common.close');
+  await pressSheetButton(context, 'lock.button');
+}
+
+scene('device faults', {device: {areLocksJammed: true}}, async context => {
+  await openLockSheet(context, CODE);
+  await captureFailure(context, 'lock-jammed', 'jammed');
+
+  for (const [name, reason, settings] of DEVICE_FAULTS) {
+    await context.setDevice(settings);
+    await reopenLockSheet(context);
+    await captureFailure(context, name, reason);
+  }
+});
+
+scene('lock registration', {}, async context => {
+  const {ref} = await findVehicleDocument(context, CODE);
+  await ref.update({bleKeyRef: 'key-of-another-lock'});
+  await openLockSheet(context, CODE);
+  await captureFailure(context, 'lock-key-rejected', 'keyRejected');
+
+  await ref.update({bleId: '', code: 'SC-0001'});
+  await reopenLockSheet(context);
+  await context.page.getByRole('heading', {name: 'SC-0001'}).last().waitFor();
+  await captureFailure(context, 'lock-not-fitted', 'noLock');
+});
+
+scene('busy', {device: {areVehiclesInRange: false}}, async context => {
+  await openVehiclePreview(context, CODE);
+  await pressSheetButton(context, 'lock.actions.ring.label');
+  await pressSheetButton(context, 'lock.button');
+  await captureFailure(context, 'lock-busy', 'busy');
+});
