@@ -5,6 +5,10 @@ import {scanCode, startSwap} from '../../support/scanScreens';
 import {renderSwapScenario, VEHICLE_CODE} from './swapScenario';
 
 const FINISHED_DATA = {stateId: 'available', tasks: [{status: 'completed'}]};
+const UNFINISHED_DATA = {
+  stateId: 'needs_swap',
+  tasks: [{status: 'in_progress'}],
+};
 
 async function renderOpenBay(vehicleOverrides?, addData?) {
   const scenario = await renderSwapScenario(vehicleOverrides, addData);
@@ -59,7 +63,7 @@ describe('finishing a swap', () => {
   });
 
   it('offers the next nearest swap and returns to the scanner', async () => {
-    await renderOpenBay({}, async ({depot}) => {
+    const {pressButtonLater} = await renderOpenBay({}, async ({depot}) => {
       for (const [code, lat] of [
         ['SC-3', 41.95],
         ['SC-2', 41.9],
@@ -74,7 +78,7 @@ describe('finishing a swap', () => {
 
     await pressButton('Done');
     await screen.findByRole('button', {name: /^Battery swap, SC-2/});
-    await pressButton('Scan next vehicle');
+    await pressButtonLater('Scan next vehicle');
     await scanCode('SC-2');
 
     expect(
@@ -119,27 +123,49 @@ describe('a swap with a Bluetooth failure', () => {
   });
 
   it('stays in progress after a failed lock until a retry succeeds', async () => {
-    const {bluetooth, readSyncedData} = await renderOpenBay();
+    const {bluetooth, pressButtonLater, readSyncedData} = await renderOpenBay();
     bluetooth.droppedOperation.set('connect');
     await pressButton('Done');
-    await screen.findByText(/The vehicle may be unlocked/);
-    expect(await readSyncedData()).toMatchObject({
-      stateId: 'needs_swap',
-      tasks: [{status: 'in_progress'}],
-    });
+    await screen.findByText(/^Check the lock and the battery bay/);
+    expect(await readSyncedData()).toMatchObject(UNFINISHED_DATA);
     bluetooth.droppedOperation.set(null);
 
-    await pressButton('Retry');
+    await pressButtonLater('Retry');
 
     await screen.findByText('Locked');
     expect(await readSyncedData()).toMatchObject(FINISHED_DATA);
   });
 
+  it('stays in progress while the vehicle reports an open bay', async () => {
+    const {bluetooth, readSyncedData} = await renderOpenBay();
+    bluetooth.areLocksJammed.set(true);
+
+    await pressButton('Done');
+
+    await screen.findByText('The battery bay is still open.');
+    expect(await readSyncedData()).toMatchObject(UNFINISHED_DATA);
+  });
+
+  it('does not take a double tap on Done as Finish by hand', async () => {
+    const {phone, bluetooth, readSyncedData} = await renderOpenBay();
+    bluetooth.radioStatus.set('off');
+    const doneButton = screen.getByRole('button', {name: 'Done'});
+    // Keeps the double-tap interval running, however long the failure takes.
+    jest
+      .spyOn(phone.device.services.clock, 'startTimer')
+      .mockReturnValueOnce(() => {});
+
+    fireEvent.press(doneButton);
+    await pressButton('Finish by hand');
+
+    expect(await readSyncedData()).toMatchObject(UNFINISHED_DATA);
+  });
+
   it('can still lock the vehicle after a finish by hand', async () => {
-    const {bluetooth} = await renderOpenBay();
+    const {bluetooth, pressButtonLater} = await renderOpenBay();
     bluetooth.droppedOperation.set('connect');
     await pressButton('Done');
-    await pressButton('Finish by hand');
+    await pressButtonLater('Finish by hand');
     bluetooth.droppedOperation.set(null);
 
     await pressButton('Lock over Bluetooth');

@@ -1,6 +1,7 @@
+import {DOUBLE_TAP_INTERVAL_MS} from '../../../src/shared/hooks/useDoubleTapGuard';
 import {readServerDocument, readVehicleDocuments} from '../../support/admin';
 import {waitForKeys} from '../../support/lockScenario';
-import {renderSignedInApp} from '../../support/renderApp';
+import {pressButton, renderSignedInApp} from '../../support/renderApp';
 import {createTestDepot} from '../../support/testDepot';
 
 export const VEHICLE_CODE = 'SC-1042';
@@ -17,7 +18,16 @@ export async function renderSwapScenario(vehicleOverrides = {}, addData?) {
   await addData?.({depot, user, vehicle});
   const phone = await renderSignedInApp(user);
   await waitForKeys(phone);
-  const {bluetooth} = phone.device.services;
+  const {bluetooth, clock} = phone.device.services;
+
+  /** Presses `name` once the previous press can no longer form a double tap. */
+  async function pressButtonLater(name: string) {
+    await new Promise<void>(resolve => {
+      clock.startTimer(DOUBLE_TAP_INTERVAL_MS, resolve);
+      clock.advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    });
+    await pressButton(name);
+  }
 
   async function readSyncedData() {
     await phone.waitUntilSent();
@@ -30,6 +40,7 @@ export async function renderSwapScenario(vehicleOverrides = {}, addData?) {
     phone,
     bluetooth,
     lock: bluetooth.getLock(vehicle.bleId),
+    pressButtonLater,
     readSyncedData,
   };
 }

@@ -1,4 +1,5 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../../src/shared/hooks/useDoubleTapGuard';
 import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
 import {findVehicleDocument} from '../../browser/vehicleScreens';
@@ -34,7 +35,7 @@ scene('three taps', {device: {areVehiclesInRange: false}}, async phone => {
 });
 
 scene('by hand', {device: {radioStatus: 'off'}}, async phone => {
-  const {capture, setDevice} = phone;
+  const {advanceTime, capture, setDevice} = phone;
   const {clickButton, startSwap, waitForText} = createScanSteps(phone);
   await startSwap(SHOWCASE_CODES.moped);
   await waitForText('swap.manualHint.open');
@@ -42,9 +43,11 @@ scene('by hand', {device: {radioStatus: 'off'}}, async phone => {
 
   await setDevice({radioStatus: 'on', areVehiclesInRange: false});
   await clickButton('common.retry');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await clickButton('swap.openManually');
   await capture('swap-bay-unconfirmed');
 
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await clickButton('common.done');
   await waitForText('swap.manualHint.lock');
   await capture('swap-lock-failed');
@@ -52,6 +55,18 @@ scene('by hand', {device: {radioStatus: 'off'}}, async phone => {
   await clickButton('swap.finishManually');
   await waitForText('swap.summary.lockUnconfirmed');
   await capture('swap-completed-by-hand');
+});
+
+scene('bay left open', {}, async phone => {
+  const {clickButton, startSwap, waitForText} = createScanSteps(phone);
+  await startSwap(SHOWCASE_CODES.ebike);
+  await waitForText('swap.bay.open');
+  await phone.capture('swap-ebike');
+
+  await phone.setDevice({areLocksJammed: true});
+  await clickButton('common.done');
+  await waitForText('lock.failures.bayOpen.message');
+  await phone.capture('swap-bay-left-open');
 });
 
 scene('rented', {}, async phone => {

@@ -1,26 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '../../../domain/vehicle';
-import {Button, Callout, EmptyState} from '../../../shared/components';
+import {AppText, Button, Callout, EmptyState} from '../../../shared/components';
 import {LockButton} from '../../lock/components/LockButton';
 import {LockProgressView} from '../../lock/components/LockProgressView';
-import {useActiveSwap, type SwapResult} from '../hooks/useActiveSwap';
+import {useActiveSwap, type ActiveSwapOptions} from '../hooks/useActiveSwap';
 import {ActiveSwapButtons} from './ActiveSwapButtons';
 import {SwapInstructions} from './SwapInstructions';
 import {SwapLayout} from './SwapLayout';
 
-interface ActiveSwapViewProps {
+interface ActiveSwapViewProps extends ActiveSwapOptions {
   vehicle: Vehicle;
-  taskId: string;
-  onFinished(result: SwapResult): void;
 }
 
-export function ActiveSwapView({
-  vehicle,
-  taskId,
-  onFinished,
-}: ActiveSwapViewProps) {
+export function ActiveSwapView({vehicle, ...options}: ActiveSwapViewProps) {
   const {t} = useTranslation();
-  const swap = useActiveSwap({vehicleId: vehicle.id, taskId, onFinished});
+  const swap = useActiveSwap(vehicle.id, options);
   const {progress} = swap;
   const footer = <ActiveSwapButtons swap={swap} />;
 
@@ -44,7 +38,7 @@ export function ActiveSwapView({
       <SwapLayout vehicle={vehicle} step="replace" footer={footer}>
         <SwapInstructions
           vehicle={vehicle}
-          taskId={taskId}
+          taskId={options.taskId}
           isBayOpen={progress?.action === 'open_battery'}
           onOpenBay={swap.openBay}
         />
@@ -54,6 +48,11 @@ export function ActiveSwapView({
   const step = progress.action === 'lock' ? 'lock' : 'open';
   return (
     <SwapLayout vehicle={vehicle} step={step} footer={footer}>
+      {progress.status === 'running' && (
+        <AppText role="heading" variant="title" align="center">
+          {t(`swap.running.${step}`)}
+        </AppText>
+      )}
       <LockProgressView progress={progress} />
       {progress.status === 'running' && step === 'open' && (
         <Button

@@ -3,7 +3,6 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {AppText, Button, Card, Icon} from '../../../shared/components';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
-import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {SPACING} from '../../../theme';
 import type {SwapResult} from '../hooks/useActiveSwap';
 import {LockResultRow} from './LockResultRow';
@@ -17,11 +16,15 @@ const COMPACT_WINDOW_HEIGHT = 760;
 interface SwapSummaryViewProps {
   vehicle: Vehicle;
   result: SwapResult;
+  onScanNext(): void;
 }
 
-export function SwapSummaryView({vehicle, result}: SwapSummaryViewProps) {
+export function SwapSummaryView({
+  vehicle,
+  result,
+  onScanNext,
+}: SwapSummaryViewProps) {
   const {t} = useTranslation();
-  const navigation = useRootNavigation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   useAnnouncement(t('swap.summary.title'));
 
@@ -32,7 +35,7 @@ export function SwapSummaryView({vehicle, result}: SwapSummaryViewProps) {
         <Button
           label={t('swap.summary.scanNext')}
           icon="scan"
-          onPress={() => navigation.popTo('Main', {screen: 'Scan'})}
+          onPress={onScanNext}
         />
       }
     >

@@ -16,18 +16,17 @@ export interface SwapResult {
   state: SwapStateResult;
 }
 
-interface ActiveSwapOptions {
-  vehicleId: string;
+export interface ActiveSwapOptions {
   taskId: string;
+  guardPress(handler: () => unknown): () => unknown;
   onFinished(result: SwapResult): void;
 }
 
 /** Opens the battery bay on mount, and finishes the swap task `taskId`. */
-export function useActiveSwap({
-  vehicleId,
-  taskId,
-  onFinished,
-}: ActiveSwapOptions) {
+export function useActiveSwap(
+  vehicleId: string,
+  {taskId, guardPress, onFinished}: ActiveSwapOptions,
+) {
   const {haptics} = useDependencies();
   const dispatch = useAppDispatch();
   const saveCompletion = useSaveCompletion();
@@ -75,11 +74,13 @@ export function useActiveSwap({
     progress,
     isSaving,
     isTaskRevoked: !isTaskOwned && !isSaving,
-    openBay,
-    lockAndFinish,
-    cancelCommand,
-    retryCommand: progress?.action === 'lock' ? lockAndFinish : openBay,
-    finishManually: () => saveSwap(false),
+    openBay: guardPress(openBay),
+    lockAndFinish: guardPress(lockAndFinish),
+    cancelCommand: guardPress(cancelCommand),
+    retryCommand: guardPress(
+      progress?.action === 'lock' ? lockAndFinish : openBay,
+    ),
+    finishManually: guardPress(() => saveSwap(false)),
   };
 }
 

@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import type {Vehicle} from '../../../domain/vehicle';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
+import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import type {RootScreenProps} from '../../../shared/navigation.types';
 import {useVehicle} from '../../vehicles/hooks/useVehicle';
 import {VehicleNotFoundScreen} from '../../vehicles/screens/VehicleNotFoundScreen';
@@ -13,14 +15,30 @@ interface SwapFlowProps {
 }
 
 function SwapFlow({vehicle}: SwapFlowProps) {
+  const navigation = useRootNavigation();
+  // Done, Finish by hand and Scan next vehicle replace each other in the footer.
+  const guardPress = useDoubleTapGuard();
   const [taskId, setTaskId] = useState<string | null>(null);
   const [result, setResult] = useState<SwapResult | null>(null);
 
   if (result) {
-    return <SwapSummaryView vehicle={vehicle} result={result} />;
+    return (
+      <SwapSummaryView
+        vehicle={vehicle}
+        result={result}
+        onScanNext={guardPress(() =>
+          navigation.popTo('Main', {screen: 'Scan'}),
+        )}
+      />
+    );
   }
   return taskId ? (
-    <ActiveSwapView vehicle={vehicle} taskId={taskId} onFinished={setResult} />
+    <ActiveSwapView
+      vehicle={vehicle}
+      taskId={taskId}
+      guardPress={guardPress}
+      onFinished={setResult}
+    />
   ) : (
     <SwapStartView vehicle={vehicle} onStarted={setTaskId} />
   );

@@ -4,6 +4,10 @@ export const swap = {
     replace: '2. Swap',
     lock: '3. Lock',
   },
+  running: {
+    open: 'Opening the battery bay',
+    lock: 'Locking the vehicle',
+  },
   notSwappable: {
     title: 'This battery cannot be swapped',
     message: 'It is built in. Take the vehicle to a charger instead.',
@@ -12,7 +16,7 @@ export const swap = {
     title: 'Assigned to {{name}}',
     startedTitle: '{{name}} has started this swap',
     message:
-      'Only they can complete this swap. To take it over, have them release it or a supervisor reassign it.',
+      'Only they can complete this swap. Ask them to release it, or a supervisor to reassign it.',
     viewTask: 'View task',
   },
   rented: {
@@ -37,13 +41,14 @@ export const swap = {
   },
   replace: {
     title: 'Swap the battery',
-    message: 'Fit a charged one and close the bay. Done locks the vehicle.',
+    message:
+      'Fit a charged one, close the bay, then tap Done to lock the vehicle.',
   },
   openManually: 'Open by hand instead',
   finishManually: 'Finish by hand',
   manualHint: {
     open: 'Or open the bay yourself, swap the battery and finish by hand.',
-    lock: 'The vehicle may be unlocked. Secure it yourself before you finish by hand.',
+    lock: 'Check the lock and the battery bay yourself before you finish by hand.',
   },
   summary: {
     title: 'Swap completed',

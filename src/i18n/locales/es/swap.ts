@@ -6,6 +6,10 @@ export const swap: Translation['swap'] = {
     replace: '2. Cambiar',
     lock: '3. Bloquear',
   },
+  running: {
+    open: 'Abriendo el compartimento',
+    lock: 'Bloqueando el vehículo',
+  },
   notSwappable: {
     title: 'Esta batería no se puede cambiar',
     message: 'Es fija. Lleva el vehículo a un cargador.',
@@ -14,7 +18,7 @@ export const swap: Translation['swap'] = {
     title: 'Asignado a {{name}}',
     startedTitle: '{{name}} ya inició este cambio',
     message:
-      'Solo esa persona puede completarlo. Para hacerlo tú, debe liberarlo o un supervisor debe reasignarlo.',
+      'Solo esa persona puede completarlo. Pídele que lo libere o pide a un supervisor que lo reasigne.',
     viewTask: 'Ver tarea',
   },
   rented: {
@@ -47,7 +51,7 @@ export const swap: Translation['swap'] = {
   finishManually: 'Terminar a mano',
   manualHint: {
     open: 'También puedes abrir el compartimento, cambiar la batería y terminar a mano.',
-    lock: 'El vehículo puede estar desbloqueado. Asegúralo antes de terminar a mano.',
+    lock: 'Comprueba la cerradura y el compartimento antes de terminar a mano.',
   },
   summary: {
     title: 'Cambio completado',
@@ -60,7 +64,7 @@ export const swap: Translation['swap'] = {
     scanNext: 'Escanear el siguiente',
   },
   next: {
-    title: 'Siguiente cambio más cercano',
+    title: 'Cambio más cercano',
     none: 'No tienes más cambios pendientes en esta base.',
   },
 };

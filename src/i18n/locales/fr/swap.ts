@@ -6,6 +6,10 @@ export const swap: Translation['swap'] = {
     replace: '2. Échanger',
     lock: '3. Verrouiller',
   },
+  running: {
+    open: 'Ouverture de la trappe',
+    lock: 'Verrouillage du véhicule',
+  },
   notSwappable: {
     title: 'Cette batterie ne s’échange pas',
     message: 'Elle est intégrée. Conduisez le véhicule à une borne.',
@@ -14,11 +18,11 @@ export const swap: Translation['swap'] = {
     title: 'Attribué à {{name}}',
     startedTitle: '{{name}} a commencé cet échange',
     message:
-      'Seule cette personne peut le terminer. Pour le reprendre, elle doit le libérer ou un superviseur le réattribuer.',
+      'Seule cette personne peut le terminer. Demandez-lui de le libérer, ou à un superviseur de le réattribuer.',
     viewTask: 'Voir la tâche',
   },
   rented: {
-    title: 'Ce véhicule est loué',
+    title: 'Ce véhicule est en location',
     message:
       'L’échange ouvre la trappe, puis verrouille le véhicule. Continuez seulement s’il est bien garé.',
     confirm: 'Oui, échanger',
@@ -28,7 +32,7 @@ export const swap: Translation['swap'] = {
     message: 'Le lancer vous attribue la tâche et ouvre la trappe de batterie.',
   },
   revoked: {
-    title: 'Cet échange n’est plus le vôtre',
+    title: 'Cet échange ne vous est plus attribué',
     message:
       'Quelqu’un a clos ou repris la tâche. Fermez la trappe et verrouillez le véhicule avant de partir.',
   },
@@ -46,7 +50,7 @@ export const swap: Translation['swap'] = {
   finishManually: 'Finir à la main',
   manualHint: {
     open: 'Sinon, ouvrez la trappe vous-même, échangez la batterie et finissez à la main.',
-    lock: 'Le véhicule est peut-être déverrouillé. Sécurisez-le avant de finir à la main.',
+    lock: 'Vérifiez le verrou et la trappe avant de finir à la main.',
   },
   summary: {
     title: 'Échange terminé',
@@ -60,7 +64,7 @@ export const swap: Translation['swap'] = {
     scanNext: 'Scanner le suivant',
   },
   next: {
-    title: 'Échange suivant le plus proche',
+    title: 'Échange le plus proche',
     none: 'Aucun autre échange ne vous attend dans ce dépôt.',
   },
 };
