@@ -1,6 +1,7 @@
 import {MAIN_BRANCH_ID} from '../../../dev/seed/operators';
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {scene, type ScenarioContext} from '../../browser/scenario';
+import {findVehicleDocument} from '../../browser/vehicleScreens';
 
 const openRadar = ({page}: ScenarioContext) =>
   page.getByRole('button', {name: /^Radar/}).click();
@@ -8,32 +9,16 @@ const openRadar = ({page}: ScenarioContext) =>
 const waitForTarget = ({page, t}: ScenarioContext) =>
   page.getByRole('button', {name: t('radar.go'), exact: true}).waitFor();
 
-async function fetchVehicle({admin}: ScenarioContext, code: string) {
-  const {docs} = await admin.firestore
-    .collection('vehicles')
-    .where('code', '==', code)
-    .get();
-  const [vehicle] = docs;
-  if (!vehicle) {
-    throw new Error(`No seeded vehicle has code ${code}`);
-  }
-  return {
-    id: vehicle.id,
-    nearbyPosition: {
-      lat: vehicle.get('lat') - 0.00007,
-      lng: vehicle.get('lng'),
-    },
-  };
-}
-
 scene('tracking', {device: {headingDegrees: 320}}, async context => {
   const {page, t, capture, setDevice} = context;
   await openRadar(context);
   await waitForTarget(context);
   await capture('radar');
 
-  const scooter = await fetchVehicle(context, SHOWCASE_CODES.scooter);
-  await setDevice({position: scooter.nearbyPosition});
+  const scooter = await findVehicleDocument(context, SHOWCASE_CODES.scooter);
+  await setDevice({
+    position: {lat: scooter.get('lat') - 0.00007, lng: scooter.get('lng')},
+  });
   await page.getByText(t('radar.arrived')).waitFor();
   await capture('radar-arrived');
 });
@@ -47,7 +32,10 @@ scene('filters', {device: {headingDegrees: null}}, async context => {
   await setDevice({network: 'offline'});
   await capture('radar-north-up-filtered-offline');
 
-  const vehicle = await fetchVehicle(context, SHOWCASE_CODES.withoutPosition);
+  const vehicle = await findVehicleDocument(
+    context,
+    SHOWCASE_CODES.withoutPosition,
+  );
   const {docs: tasks} = await admin.firestore
     .collection('tasks')
     .where('assigneeId', '==', 'technician')

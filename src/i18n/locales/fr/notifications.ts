@@ -2,7 +2,7 @@ import type {Translation} from '../en';
 
 export const notifications: Translation['notifications'] = {
   open: 'Ouvrir',
-  depotSwitched: 'Dépôt {{depot}} ouvert',
+  depotSwitched: 'Dépôt actif\u00A0: {{depot}}',
   depotUnavailable:
     'Cet élément est dans un dépôt auquel vous n’avez pas accès.',
   taskDue: 'Tâche à faire pour {{time}}',

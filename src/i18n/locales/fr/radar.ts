@@ -9,7 +9,7 @@ export const radar: Translation['radar'] = {
   northUp: 'Pas de boussole\u00A0: le nord est en haut',
   arrived: 'Vous y êtes',
   lookFor: 'Cherchez {{code}}',
-  allowLocation: 'Autoriser la position',
+  allowLocation: 'Autoriser la localisation',
   openSettings: 'Ouvrir les réglages',
   openList: 'Voir la liste des tâches',
   openMap: 'Ouvrir la carte',
@@ -69,7 +69,7 @@ export const radar: Translation['radar'] = {
     notLoaded: {
       title: 'Tâches pas encore chargées',
       message:
-        'Connectez-vous une fois pour charger ce dépôt. Le radar fonctionnera ensuite hors ligne.',
+        'Retrouvez du réseau pour charger ce dépôt. Le radar fonctionnera ensuite hors ligne.',
     },
     noTasks: {
       title: 'Aucune tâche ouverte.',
