@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {Command} from '../domain/command';
 import type {Task, TaskCategory} from '../domain/task';
 import type {StateCategory} from '../domain/vehicleState';
 import type {BodyArea, ChecklistItemId} from '../domain/vehicleTypes';
@@ -49,6 +50,7 @@ export type RootStackParamList = {
   BatterySwap: {vehicleId: string};
   BulkAction: {vehicleIds: string[]};
   Outbox: undefined;
+  UnappliedChanges: {causeMessage: string; commands: Command[]};
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -13,6 +13,7 @@ import {VehicleSubsetScreen} from '../../features/home/screens/VehicleSubsetScre
 import {NoticeDispatcher} from '../../features/notifications/components/NoticeDispatcher';
 import {AlertPresenter} from '../../features/outbox/components/AlertPresenter';
 import {OutboxScreen} from '../../features/outbox/screens/OutboxScreen';
+import {UnappliedChangesScreen} from '../../features/outbox/screens/UnappliedChangesScreen';
 import {RadarScreen} from '../../features/radar/screens/RadarScreen';
 import {BatterySwapScreen} from '../../features/swap/screens/BatterySwapScreen';
 import {NewTaskScreen} from '../../features/tasks/screens/NewTaskScreen';
@@ -64,6 +65,10 @@ export function RootNavigator() {
             />
             <Stack.Screen name="DamageReview" component={DamageReviewScreen} />
             <Stack.Screen name="Outbox" component={OutboxScreen} />
+            <Stack.Screen
+              name="UnappliedChanges"
+              component={UnappliedChangesScreen}
+            />
             {/* A native modal presentation would cover the toasts on iOS. */}
             <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
               <Stack.Screen name="NewTask" component={NewTaskScreen} />

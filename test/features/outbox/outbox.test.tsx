@@ -18,12 +18,34 @@ let depot, vehicle, task, phone;
 const deleteVehicle = ({id}) =>
   getAdmin().firestore.doc(`vehicles/${id}`).delete();
 
-async function causeConflict(serverChanges) {
+async function sendConflictingStart(serverChanges) {
   phone.disconnect();
   await phone.dispatch(updateTask(task.id, {type: 'start'}));
   await writeServerDocument(`tasks/${task.id}`, serverChanges);
   phone.reconnect();
+}
+
+async function causeConflict(serverChanges) {
+  await sendConflictingStart(serverChanges);
   await screen.findByText('Conflict');
+}
+
+async function causeBulkRefusal(refusedCodes) {
+  const refusedVehicles = await Promise.all(
+    refusedCodes.map(code => depot.addVehicle({code})),
+  );
+  const vehicles = [vehicle, ...refusedVehicles];
+  await phone.waitForState(
+    state => selectVehicles(state).length === vehicles.length,
+  );
+  phone.disconnect();
+  await phone.dispatch(
+    setVehicleStates(
+      vehicles.map(({id}) => ({vehicleId: id, stateId: 'in_transit'})),
+    ),
+  );
+  await Promise.all(refusedVehicles.map(deleteVehicle));
+  phone.reconnect();
 }
 
 async function causeRefusal() {
@@ -118,26 +140,29 @@ describe('alerts', () => {
   });
 
   it('names every refused vehicle of a bulk change in one toast', async () => {
-    const refusedVehicles = [
-      await depot.addVehicle({code: 'SC-2'}),
-      await depot.addVehicle({code: 'SC-3'}),
-    ];
-    await phone.waitForState(state => selectVehicles(state).length === 3);
-    phone.disconnect();
-    await phone.dispatch(
-      setVehicleStates(
-        [vehicle, ...refusedVehicles].map(({id}) => ({
-          vehicleId: id,
-          stateId: 'in_transit',
-        })),
-      ),
-    );
-    await Promise.all(refusedVehicles.map(deleteVehicle));
-
-    phone.reconnect();
+    await causeBulkRefusal(['SC-2', 'SC-3']);
 
     expect(
       await screen.findByRole('alert', {name: /^SC-2, SC-3: not saved/}),
     ).toBeVisible();
+  });
+
+  it('lists the refused vehicles that do not fit in the toast', async () => {
+    await causeBulkRefusal(['SC-2', 'SC-3', 'SC-4', 'SC-5', 'SC-6']);
+
+    await pressButton('Review');
+
+    expect(
+      await screen.findAllByRole('button', {name: /^SC-\d, Set to In transit/}),
+    ).toHaveLength(5);
+  });
+
+  it('opens the outbox from the toast of a conflict', async () => {
+    await pressButton('Back');
+    await sendConflictingStart({priority: 'high'});
+
+    await pressButton('Review');
+
+    expect(await screen.findByText('Conflict')).toBeVisible();
   });
 });

@@ -1,6 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {MINUTE_MS} from '../../../src/domain/time';
 import {getButton, getText, openReportForm} from '../../browser/damageScreens';
+import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
 import {
   findVehicleDocument,
@@ -133,4 +134,21 @@ scene('outbox', {}, async context => {
     .first()
     .click();
   await capture('outbox-discard');
+});
+
+scene('refused bulk change', {}, async phone => {
+  const {available, car, ebike, moped, scooter} = SHOWCASE_CODES;
+  const codes = [available, car, ebike, moped, scooter];
+  const {clickButton, clickControl, scanBatch, waitForText} =
+    createScanSteps(phone);
+  await scanBatch(codes);
+  await clickButton('map.list.actOnSelected', {count: codes.length});
+  await phone.failRequests(':commit', 'denied');
+  await clickControl('radio', 'domain.state.in_storage');
+  await waitForText('outbox.alert.review');
+  await phone.capture('outbox-bulk-refusal');
+
+  await clickButton('outbox.alert.review');
+  await waitForText('outbox.unappliedCount', {count: codes.length});
+  await phone.capture('outbox-unapplied-changes');
 });

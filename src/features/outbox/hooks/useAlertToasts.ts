@@ -1,5 +1,6 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Command} from '../../../domain/command';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {useToast} from '../../../shared/toast/useToast';
@@ -32,20 +33,34 @@ export function useAlertToasts() {
   const alerts = useAppSelector(selectAlerts);
   const isForeground = useAppSelector(selectIsForeground);
   const isSending = useAppSelector(selectIsSendingWrites);
-  const [expandedGroup, setExpandedGroup] = useState<CommandAlertGroup | null>(
-    null,
-  );
+
+  function getReviewHandler({
+    cause,
+    commands,
+    vehicleCodes,
+  }: CommandAlertGroup) {
+    const isInOutbox = ({id}: Command) =>
+      selectOutboxItem(store.getState(), id);
+    if (
+      vehicleCodes.length > MAX_NAMED_VEHICLE_COUNT &&
+      !commands.every(isInOutbox)
+    ) {
+      const causeMessage = t(`outbox.cause.${cause}`);
+      return () =>
+        navigation.navigate('UnappliedChanges', {causeMessage, commands});
+    }
+    const isOutboxOpen = navigation.getState().routes.at(-1)?.name === 'Outbox';
+    if (commands.some(isInOutbox) && !isOutboxOpen) {
+      return () => navigation.navigate('Outbox');
+    }
+  }
 
   function showGroupToast(group: CommandAlertGroup) {
     const namedVehicles = group.vehicleCodes
       .slice(0, MAX_NAMED_VEHICLE_COUNT)
       .join(', ');
     const remainingCount = group.vehicleCodes.length - MAX_NAMED_VEHICLE_COUNT;
-    const isInOutbox = group.commands.some(({id}) =>
-      selectOutboxItem(store.getState(), id),
-    );
-    const onPress = () =>
-      isInOutbox ? navigation.navigate('Outbox') : setExpandedGroup(group);
+    const onPress = getReviewHandler(group);
     showToast({
       kind: 'error',
       message: t(
@@ -63,10 +78,7 @@ export function useAlertToasts() {
           cause: t(`outbox.cause.${group.cause}`),
         },
       ),
-      action:
-        isInOutbox || remainingCount > 0
-          ? {label: t('outbox.alert.review'), onPress}
-          : undefined,
+      action: onPress && {label: t('outbox.alert.review'), onPress},
     });
   }
 
@@ -90,6 +102,4 @@ export function useAlertToasts() {
       );
     }
   }, [alerts, clock, isForeground, isSending]);
-
-  return {expandedGroup, closeGroup: () => setExpandedGroup(null)};
 }

@@ -2,6 +2,8 @@ export const outbox = {
   title: 'Outbox',
   itemCount_one: '{{count, number}} change on this phone',
   itemCount_other: '{{count, number}} changes on this phone',
+  unappliedCount_one: '{{count, number}} change not saved',
+  unappliedCount_other: '{{count, number}} changes not saved',
   emptyTitle: 'Nothing to send',
   emptyMessage: 'Work you do offline waits here and sends by itself.',
   status: {

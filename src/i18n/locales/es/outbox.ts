@@ -4,6 +4,8 @@ export const outbox: Translation['outbox'] = {
   title: 'Bandeja de salida',
   itemCount_one: '{{count, number}} cambio en este teléfono',
   itemCount_other: '{{count, number}} cambios en este teléfono',
+  unappliedCount_one: '{{count, number}} cambio sin guardar',
+  unappliedCount_other: '{{count, number}} cambios sin guardar',
   emptyTitle: 'Nada que enviar',
   emptyMessage: 'Lo que hagas sin conexión espera aquí y se envía solo.',
   status: {

@@ -4,6 +4,8 @@ export const outbox: Translation['outbox'] = {
   title: 'Boîte d’envoi',
   itemCount_one: '{{count, number}} modification sur ce téléphone',
   itemCount_other: '{{count, number}} modifications sur ce téléphone',
+  unappliedCount_one: '{{count, number}} action annulée',
+  unappliedCount_other: '{{count, number}} actions annulées',
   emptyTitle: 'Rien à envoyer',
   emptyMessage: 'Le travail fait hors ligne attend ici et part tout seul.',
   status: {
