@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import RBSheet from 'react-native-raw-bottom-sheet';
 import {fleetChanged} from '../../../src/store/fleet/fleet.slice';
 import {pressButton, pressControl} from '../../support/renderApp';
 import {createTestDepot} from '../../support/testDepot';
@@ -42,5 +43,26 @@ describe('vehicle list', () => {
     phone.dispatch(fleetChanged({vehicles: [], removedIds: [vehicles[0].id]}));
 
     expect(await screen.findByText('No longer in this depot')).toBeVisible();
+  });
+});
+
+describe('the preview of a listed vehicle', () => {
+  beforeEach(async () => {
+    await pressControl('radio', 'Whole depot · 4');
+    await pressButton(/^SC-0004/);
+    await screen.findByRole('button', {name: 'Open profile'});
+  });
+
+  it('replaces the list in the same native modal', () => {
+    expect(screen.UNSAFE_getAllByType(RBSheet)).toHaveLength(1);
+    expect(screen.queryByRole('button', {name: 'Select'})).toBeNull();
+  });
+
+  it('returns to the list and its scope when closed', async () => {
+    await pressButton('Hide preview');
+
+    expect(
+      await screen.findByRole('radio', {name: 'Whole depot · 4'}),
+    ).toBeChecked();
   });
 });

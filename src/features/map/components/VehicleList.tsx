@@ -15,7 +15,7 @@ interface VehicleListProps {
   onVehiclePress(vehicleId: string): void;
   /** Called before the bulk action screen opens. */
   onNavigate?(): void;
-  header?: ReactElement;
+
   emptyState?: ReactElement;
 }
 
@@ -26,7 +26,6 @@ export function VehicleList({
   vehicleIds,
   onVehiclePress,
   onNavigate,
-  header,
   emptyState,
 }: VehicleListProps) {
   const {t} = useTranslation();
@@ -62,7 +61,7 @@ export function VehicleList({
         data={vehicleIds}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        ListHeaderComponent={header}
+
         ListEmptyComponent={emptyState}
       />
       {(checkedIds || vehicleIds.length > 1) && (

@@ -5,10 +5,10 @@ import type {Vehicle} from '../../../domain/vehicle';
 import {compareByCode} from '../../../domain/vehicleCode';
 import {EmptyState, Sheet} from '../../../shared/components';
 import {createStyles, SPACING} from '../../../theme';
-import {VehiclePreviewSheet} from '../../vehicles/components/VehiclePreviewSheet';
+import {VehiclePreview} from '../../vehicles/components/VehiclePreview';
 import {VehicleList} from './VehicleList';
 
-const WINDOW_HEIGHT_SHARE = 0.68;
+const LIST_HEIGHT_RATIO = 0.68;
 
 interface VehicleListSheetProps {
   title: string;
@@ -19,6 +19,10 @@ interface VehicleListSheetProps {
   children?: ReactNode;
 }
 
+/**
+ * A row's preview replaces the list in the same sheet. When nested modals unmount
+ * together, iOS dismisses only the inner one, and the outer one blocks all touches.
+ */
 export function VehicleListSheet({
   title,
   vehicles,
@@ -34,32 +38,54 @@ export function VehicleListSheet({
     [vehicles],
   );
 
+  const isPreviewing = previewedId !== null;
+  const closePreview = () => setPreviewedId(null);
+
   return (
-    <Sheet isVisible isScrollable={false} title={title} onClose={onClose}>
-      {children && <View style={styles.controls}>{children}</View>}
-      <View style={[styles.list, {height: height * WINDOW_HEIGHT_SHARE}]}>
-        <VehicleList
-          vehicleIds={vehicleIds}
-          onVehiclePress={setPreviewedId}
-          onNavigate={onClose}
-          emptyState={
-            <EmptyState
-              illustration={{icon: 'map-outline'}}
-              title={t('map.list.emptyTitle')}
-              message={t('map.list.emptyMessage')}
-            />
-          }
-        />
+    <Sheet
+      isVisible
+      isScrollable={false}
+      title={isPreviewing ? undefined : title}
+      onClose={isPreviewing ? closePreview : onClose}
+    >
+      <View
+        aria-hidden={isPreviewing}
+        collapsable={false}
+        style={isPreviewing ? styles.hiddenContent : styles.content}
+      >
+        {children && <View style={styles.controls}>{children}</View>}
+        <View style={[styles.list, {height: height * LIST_HEIGHT_RATIO}]}>
+          <VehicleList
+            vehicleIds={vehicleIds}
+            onVehiclePress={setPreviewedId}
+            onNavigate={onClose}
+            emptyState={
+              <EmptyState
+                illustration={{icon: 'map-outline'}}
+                title={t('map.list.emptyTitle')}
+                message={t('map.list.emptyMessage')}
+              />
+            }
+          />
+        </View>
       </View>
-      <VehiclePreviewSheet
-        vehicleId={previewedId}
-        onClose={() => setPreviewedId(null)}
-      />
+      {isPreviewing && (
+        <VehiclePreview vehicleId={previewedId} onClose={closePreview} />
+      )}
     </Sheet>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  content: {flexShrink: 1},
+  // `display: 'none'` would discard the scroll offset.
+  hiddenContent: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    opacity: 0,
+    pointerEvents: 'none',
+  },
   controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
   list: {
     flexShrink: 1,
