@@ -102,6 +102,23 @@ describe('the history', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens a completed task offline', async () => {
+    await depot.addTask(vehicle, {
+      category: 'cleaning',
+      status: 'completed',
+      completedAt: getTime(1),
+      completionNote: 'Deck washed',
+    });
+    await pressButton('History');
+    await screen.findByText('Completed: Cleaning');
+    phone.disconnect();
+
+    await pressButton(/Completed: Cleaning/);
+    await screen.findByRole('heading', {name: 'Cleaning'});
+
+    expect(screen.getByText('Deck washed')).toBeOnTheScreen();
+  });
+
   it('opens the damage report of an entry', async () => {
     await depot.addDamageReport(vehicle, {notes: 'Cracked deck'});
     await pressButton('History');

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isTaskOpen} from '../../../domain/task';
 import {AppText, Card, Icon, Pill} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
@@ -35,7 +36,10 @@ export function TimelineEntry({
 
   function openDetailScreen() {
     if ('task' in entry) {
-      navigation.navigate('TaskDetail', {taskId: entry.task.id});
+      navigation.navigate('TaskDetail', {
+        taskId: entry.task.id,
+        closedTask: isTaskOpen(entry.task) ? undefined : entry.task,
+      });
     } else if ('report' in entry) {
       navigation.navigate('DamageReport', {reportId: entry.report.id});
     }
