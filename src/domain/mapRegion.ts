@@ -6,9 +6,10 @@ import {
 } from './geo';
 
 /** Leaves room for the controls that cover the edges of the map. */
-const FIT_PADDING_FACTOR = 1.4;
-const TOOLBAR_OFFSET_SHARE = 0.06;
-const SHEET_OFFSET_SHARE = 0.24;
+const LAT_PADDING_FACTOR = 1.6;
+const LNG_PADDING_FACTOR = 1.4;
+const TOOLBAR_OFFSET_RATIO = 0.12;
+const SHEET_OFFSET_RATIO = 0.24;
 const STREET_SPAN_DEGREES = 0.003;
 const WALKING_SPAN_DEGREES = 0.006;
 /** A vehicle farther than this many median distances from the centre is an outlier. */
@@ -39,10 +40,10 @@ function getFittedRegion(
 ): MapRegion {
   const region = getBoundingRegion(positions);
   return {
-    lat: region.lat + region.latDelta * TOOLBAR_OFFSET_SHARE,
+    lat: region.lat + region.latDelta * TOOLBAR_OFFSET_RATIO,
     lng: region.lng,
-    latDelta: Math.max(region.latDelta * FIT_PADDING_FACTOR, minSpanDegrees),
-    lngDelta: Math.max(region.lngDelta * FIT_PADDING_FACTOR, minSpanDegrees),
+    latDelta: Math.max(region.latDelta * LAT_PADDING_FACTOR, minSpanDegrees),
+    lngDelta: Math.max(region.lngDelta * LNG_PADDING_FACTOR, minSpanDegrees),
   };
 }
 
@@ -106,7 +107,7 @@ export function getWalkingRegion(position: LatLng): MapRegion {
 /** Returns a street view with `position` in its upper part, above a sheet. */
 export function getStreetRegion({lat, lng}: LatLng): MapRegion {
   return {
-    lat: lat - STREET_SPAN_DEGREES * SHEET_OFFSET_SHARE,
+    lat: lat - STREET_SPAN_DEGREES * SHEET_OFFSET_RATIO,
     lng,
     latDelta: STREET_SPAN_DEGREES,
     lngDelta: STREET_SPAN_DEGREES / 2,

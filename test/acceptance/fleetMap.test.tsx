@@ -1,7 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {LIGHT_COLORS} from '../../src/theme';
-import {listMarkerNames, openMap} from '../features/map/mapScreen';
+import {expectMarkers, openMap} from '../features/map/mapScreen';
 import {
   enterText,
   pressButton,
@@ -35,7 +35,7 @@ it('check 1: the map shows only the vehicles of the chosen non-default branch', 
   await pressButton('Continue');
   await pressTab('Map');
 
-  await waitFor(() => expect(listMarkerNames()).toEqual(['EB-2001']));
+  await expectMarkers(['EB-2001']);
 });
 
 it("check 2: a technician's state change recolours the marker on a colleague's map", async () => {

@@ -12,10 +12,7 @@ import {
 } from '../../domain/vehicleFilter';
 import {mergeVehicleGroups} from '../../domain/vehicleGroup';
 import {selectIsOffline} from '../connection/connection.slice';
-import {
-  selectActiveDepot,
-  selectActiveDepotId,
-} from '../directory/directory.selectors';
+import {selectActiveDepot} from '../directory/directory.selectors';
 import {
   selectIsFleetLoaded,
   selectVehicleChunks,
@@ -75,14 +72,14 @@ export const selectDepotRegion = createSelector(
 );
 
 export function selectMapStatus(state: RootState): MapStatus {
-  if (selectActiveDepotId(state) && !selectIsFleetLoaded(state)) {
+  if (!selectIsFleetLoaded(state)) {
     return selectIsOffline(state) ? 'notLoaded' : 'loading';
   }
-  const vehicles = selectVehicles(state);
-  if (vehicles.length === 0) {
+  if (selectVehicles(state).length === 0) {
     return 'empty';
   }
-  if (selectMatchCount(state) === 0) {
+  const {vehicles} = selectMatches(state);
+  if (vehicles.length === 0) {
     return 'noMatch';
   }
   return vehicles.some(({position}) => position) ? 'ready' : 'noPositions';

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {HOUR_MS} from '../../../src/domain/time';
+import {VehicleSubsetScreen} from '../../../src/features/home/screens/VehicleSubsetScreen';
+import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {addTaskAt, createLocatedDevice} from '../../support/radarScenario';
 import {
   pressButton,
@@ -57,6 +59,38 @@ describe('the vehicles behind a figure', () => {
     expect(
       await screen.findByRole('button', {name: 'Open profile'}),
     ).toBeOnTheScreen();
+  });
+
+  it('says that a depot chosen offline has not loaded', async () => {
+    const depot = await createTestDepot();
+    const {depotId} = await createTestDepot({
+      branchId: depot.branchId,
+      name: 'West Loop',
+    });
+    const phone = await renderSignedInApp(await depot.addUser());
+    phone.disconnect();
+    await phone.dispatch(switchDepot(depotId));
+
+    await pressButton(/^Fleet availability/);
+
+    expect(
+      await screen.findByText('This depot is not on your phone yet'),
+    ).toBeVisible();
+  });
+
+  it('hides the preview when another screen opens above it', async () => {
+    await renderMixedFleet();
+    await pressButton(/^Problem/);
+    await pressButton(/^SC-2/);
+    await screen.findByText('Open profile');
+    const {navigation} = screen.UNSAFE_getByType(VehicleSubsetScreen).props;
+
+    navigation.navigate('Outbox');
+    await screen.findByRole('heading', {name: 'Outbox'});
+
+    expect(
+      screen.queryByText('Open profile', {includeHiddenElements: true}),
+    ).toBeNull();
   });
 
   it('says when a category has no vehicles', async () => {

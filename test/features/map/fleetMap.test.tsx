@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {isInRegion} from '../../../src/domain/mapRegion';
 import {FleetMapScreen} from '../../../src/features/map/screens/FleetMapScreen';
 import {switchDepot} from '../../../src/store/directory/directory.thunks';
@@ -7,8 +7,8 @@ import {enterText, pressButton, pressControl} from '../../support/renderApp';
 import {createTestDepot} from '../../support/testDepot';
 import {
   addSpacedVehicles,
+  expectMarkers,
   getMapView,
-  listMarkerNames,
   offsetFromCenter,
   openMap,
 } from './mapScreen';
@@ -19,8 +19,6 @@ beforeEach(async () => {
   depot = await createTestDepot({name: 'A depot'});
 });
 
-const expectMarkers = expectedNames =>
-  waitFor(() => expect(listMarkerNames()).toEqual(expectedNames));
 const createSecondDepot = () =>
   createTestDepot({name: 'B depot', branchId: depot.branchId});
 
@@ -151,6 +149,21 @@ describe('fleet map', () => {
     expect(
       await screen.findByRole('button', {name: '1 in view'}),
     ).toBeVisible();
+  });
+
+  it('offers to return to the vehicles when none is in view', async () => {
+    await addSpacedVehicles(depot, [{code: 'SC-1001'}, {code: 'SC-1002'}]);
+    await openMap(depot);
+    fireEvent(getMapView(), 'move', {
+      ...offsetFromCenter(40_000),
+      latDelta: 0.01,
+      lngDelta: 0.01,
+    });
+
+    await pressButton('Go to vehicles');
+
+    await expectMarkers(['SC-1001', 'SC-1002']);
+    expect(screen.queryByText('Go to vehicles')).toBeNull();
   });
 
   it('opens on the new depot after a depot switch', async () => {

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   enterText,
   pressButton,
@@ -6,7 +6,7 @@ import {
   pressTab,
 } from '../../support/renderApp';
 import {createTestDepot} from '../../support/testDepot';
-import {addSpacedVehicles, listMarkerNames, openMap} from './mapScreen';
+import {addSpacedVehicles, expectMarkers, openMap} from './mapScreen';
 
 const ALL_MARKER_NAMES = ['CR-0001', 'EB-0001', 'SC-0001'];
 
@@ -23,9 +23,6 @@ beforeEach(async () => {
   await depot.addTask(ebike, {category: 'repair'});
   phone = await openMap(depot);
 });
-
-const expectMarkers = expectedNames =>
-  waitFor(() => expect(listMarkerNames()).toEqual(expectedNames));
 
 describe('map filter', () => {
   it('shows the union of the selected state categories', async () => {
@@ -88,6 +85,23 @@ describe('map filter', () => {
     await enterText('Search vehicle code', 'cr');
 
     expect(await screen.findByRole('button', {name: /^CR-0001/})).toBeVisible();
+  });
+
+  it('is reset when it hides the marker of an opened search result', async () => {
+    await pressControl('checkbox', 'Under 20%');
+    await enterText('Search vehicle code', 'cr');
+
+    await pressButton(/^CR-0001/);
+
+    await expectMarkers(['CR-0001']);
+  });
+
+  it('explains a map without markers when no match has a position', async () => {
+    await pressControl('checkbox', 'Under 20%');
+    await pressControl('checkbox', 'Functional 1');
+
+    expect(await screen.findByText('No positions yet')).toBeVisible();
+    expect(screen.getByRole('button', {name: '1 matching'})).toBeVisible();
   });
 
   it('survives a restart', async () => {

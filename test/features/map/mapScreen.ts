@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {DEPOT_CENTER} from '../../support/builders';
 import {pressTab, renderSignedInApp} from '../../support/renderApp';
 
@@ -38,9 +38,13 @@ export function getMapView() {
 }
 
 /** Returns the first part of each marker's label: a code or a vehicle count. */
-export function listMarkerNames(): string[] {
+function listMarkerNames(): string[] {
   return screen
     .queryAllByTestId('map-marker', {includeHiddenElements: true})
     .map(marker => marker.props.accessibilityLabel.split(', ')[0])
     .sort();
+}
+
+export function expectMarkers(expectedNames: string[]) {
+  return waitFor(() => expect(listMarkerNames()).toEqual(expectedNames));
 }

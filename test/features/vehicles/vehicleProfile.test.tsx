@@ -1,6 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FieldValue} from 'firebase-admin/firestore';
 import {AccessibilityInfo} from 'react-native';
+import {selectDepot} from '../../../src/store/directory/directory.selectors';
+import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {setVehicleStates} from '../../../src/store/fleet/fleet.thunks';
 import {
   getAdmin,
@@ -65,6 +67,18 @@ describe('the vehicle profile', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('tab', {name: 'Map'})).toBeSelected();
+  });
+
+  it('does not load forever while its depot is unavailable offline', async () => {
+    const {depotId} = await createTestDepot({branchId: depot.branchId});
+    await phone.waitForState(state => selectDepot(state, depotId));
+    phone.disconnect();
+
+    await phone.dispatch(switchDepot(depotId));
+
+    expect(
+      await screen.findByText('This depot is not on your phone yet'),
+    ).toBeOnTheScreen();
   });
 
   it('explains that the vehicle has left the depot', async () => {

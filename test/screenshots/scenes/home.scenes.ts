@@ -59,8 +59,13 @@ scene('empty depot', {user: null}, async context => {
   await page.getByText(t('common.loadsWhenOnline')).waitFor();
   await capture('home-not-loaded');
 
+  await getButton(context, t('home.kpis.battery')).click();
+  await page.getByText(t('map.status.notLoaded.title')).waitFor();
+  await capture('home-vehicles-not-loaded');
+  await getButton(context, t('common.back')).click();
+
   await setDevice({network: 'online'});
-  await page.getByText(t('home.breakdown.empty')).waitFor();
+  await page.getByText(t('home.kpis.noVehicles')).waitFor();
   await capture('home-empty');
 
   await getButton(context, t('home.kpis.openTasks')).click();

@@ -1,8 +1,14 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {scene} from '../../browser/scenario';
+import {
+  findVehicleDocument,
+  openVehiclePreview,
+} from '../../browser/vehicleScreens';
 
 const clickButton = (page, name) =>
   page.getByRole('button', {name}).last().click();
+const clickChip = (page, name) =>
+  page.getByRole('checkbox', {name}).last().click();
 const buildCountPattern = (t, key) =>
   new RegExp(`^${t(key, {count: 99, value: 99}).replace('99', '\\d+')}`);
 
@@ -14,6 +20,13 @@ async function openMap({page, t}) {
 async function openLoadedMap({page, t}) {
   await openMap({page, t});
   await page.locator('button.map-marker').first().waitFor();
+}
+
+/** Adds an empty depot that sorts first by name, so the branch opens on it. */
+async function addFirstDepot(admin) {
+  const depots = admin.firestore.collection('depots');
+  const {docs} = await depots.where('name', '==', 'River North').get();
+  return depots.add({...docs[0].data(), name: 'Andersonville'});
 }
 
 scene('fleet', {}, async ({page, t, capture, setDevice}) => {
@@ -61,21 +74,56 @@ scene('search and stack', {}, async ({page, t, capture}) => {
   await clickButton(page, /^4\d \S+, /);
   await page.getByText(buildCountPattern(t, 'map.list.stackTitle')).waitFor();
   await capture('map-stack');
+
+  await clickButton(page, 'SC-1507');
+  await page.getByRole('progressbar').waitFor({state: 'hidden'});
+  await capture('map-stack-preview');
+
+  await clickButton(page, t('vehicles.hidePreview'));
+  await clickButton(page, t('map.list.select'));
+  await page.getByRole('checkbox', {name: 'SC-1506'}).click();
+  await capture('map-stack-selection');
+});
+
+scene('no vehicle in view', {}, async ({page, t, capture}) => {
+  await openLoadedMap({page, t});
+  await openVehiclePreview({page, t}, SHOWCASE_CODES.distant);
+  await clickButton(page, t('vehicles.hidePreview'));
+  await clickChip(page, t('domain.stateCategory.functional'));
+  await page.getByText(t('map.showVehicles')).waitFor();
+  await capture('map-out-of-view');
+});
+
+scene('no positions', {user: null}, async context => {
+  const {page, t, capture, signIn, admin} = context;
+  const depot = await addFirstDepot(admin);
+  const vehicle = await findVehicleDocument(
+    context,
+    SHOWCASE_CODES.withoutPosition,
+  );
+  await vehicle.ref.update({depotId: depot.id});
+  await signIn('technician');
+  await openMap({page, t});
+  await page.getByText(t('map.status.noPositions.title')).waitFor();
+  await capture('map-no-positions');
+
+  await clickButton(page, buildCountPattern(t, 'map.inViewCount'));
+  await page.getByRole('radio', {name: t('map.list.scope.inView')}).click();
+  await capture('map-list-empty');
 });
 
 scene('filter', {}, async ({page, t, capture}) => {
-  const clickChip = name => page.getByRole('checkbox', {name}).last().click();
   await openLoadedMap({page, t});
-  await clickChip(t('map.filter.lowBattery', {percent: ''}));
+  await clickChip(page, t('map.filter.lowBattery', {percent: ''}));
   await capture('map-low-battery');
 
   await clickButton(page, t('map.filter.title'));
-  await clickChip(t('domain.stateCategory.service'));
+  await clickChip(page, t('domain.stateCategory.service'));
   await capture('map-filter');
 
-  await clickChip(t('domain.stateCategory.service'));
-  await clickChip(t('domain.stateCategory.location'));
-  await clickChip(t('domain.vehicleType.car'));
+  await clickChip(page, t('domain.stateCategory.service'));
+  await clickChip(page, t('domain.stateCategory.location'));
+  await clickChip(page, t('domain.vehicleType.car'));
   await clickButton(page, t('map.filter.show', {count: 0}));
   await capture('map-no-match');
 });
@@ -100,13 +148,10 @@ scene(
   'empty depot',
   {user: null},
   async ({page, t, capture, signIn, admin}) => {
-    const depots = admin.firestore.collection('depots');
-    const {docs} = await depots.where('name', '==', 'River North').get();
-    // A branch opens on its first depot by name.
-    await depots.add({...docs[0].data(), name: 'Andersonville'});
+    await addFirstDepot(admin);
     await signIn('technician');
     await openMap({page, t});
-    await page.getByText(t('map.status.empty.message')).waitFor();
+    await page.getByText(t('map.status.empty.title')).waitFor();
     await capture('map-empty');
   },
 );

@@ -31,7 +31,7 @@ export function ShortcutCard({
       <AppText variant="bodyStrong" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.summary}>
         {summary ?? '–'}
       </AppText>
     </Card>
@@ -41,4 +41,5 @@ export function ShortcutCard({
 const styles = StyleSheet.create({
   card: {flex: 1, paddingRight: SPACING.xs},
   title: {marginTop: SPACING.sm},
+  summary: {fontSize: 12},
 });

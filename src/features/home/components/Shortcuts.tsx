@@ -36,7 +36,7 @@ export function Shortcuts({vehicleCount}: ShortcutsProps) {
         summary={
           vehicleCount === null
             ? null
-            : t('home.vehicleCount', {count: vehicleCount})
+            : t('vehicles.count', {count: vehicleCount})
         }
         onPress={() => navigation.popTo('Main', {screen: 'Map'})}
       />

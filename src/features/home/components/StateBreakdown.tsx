@@ -43,7 +43,7 @@ export function StateBreakdown({kpis, onOpen}: StateBreakdownProps) {
       <Card style={styles.emptyCard}>
         <VehicleDrawing type="scooter" width={96} />
         <AppText color="textSecondary" style={styles.emptyMessage}>
-          {t('home.breakdown.empty')}
+          {t('map.status.empty.message')}
         </AppText>
       </Card>
     );
@@ -76,7 +76,7 @@ export function StateBreakdown({kpis, onOpen}: StateBreakdownProps) {
         {entries.map(({category, count, label}) => (
           <Touchable
             key={category}
-            aria-label={`${label}, ${t('home.vehicleCount', {count})}`}
+            aria-label={`${label}, ${t('vehicles.count', {count})}`}
             onPress={() => onOpen(category)}
             style={styles.legendItem}
           >

@@ -1,6 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import type {VehicleSubset} from '../../../shared/navigation.types';
-import {selectIsOffline} from '../../../store/connection/connection.slice';
 import {selectActiveDepot} from '../../../store/directory/directory.selectors';
 import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
 import {useAppSelector} from '../../../store/hooks';
@@ -14,6 +14,7 @@ export function useVehicleSubset(subset: VehicleSubset) {
   const [availabilityList, setAvailabilityList] =
     useState<AvailabilityList>('unavailable');
   const [previewVehicleId, setPreviewVehicleId] = useState<string | null>(null);
+  const isFocused = useIsFocused();
   const list = subset === 'availability' ? availabilityList : subset;
 
   return {
@@ -23,8 +24,8 @@ export function useVehicleSubset(subset: VehicleSubset) {
     ),
     depotName: useAppSelector(selectActiveDepot)?.name,
     isFleetLoaded: useAppSelector(selectIsFleetLoaded),
-    isOffline: useAppSelector(selectIsOffline),
-    previewVehicleId,
+    // The preview is a native modal, which would cover a screen opened by a notification.
+    previewVehicleId: isFocused ? previewVehicleId : null,
     setAvailabilityList,
     setPreviewVehicleId,
   };

@@ -1,17 +1,13 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  SkeletonList,
-} from '../../../shared/components';
+import {EmptyState, Screen, ScreenHeader} from '../../../shared/components';
 import type {
   RootScreenProps,
   VehicleSubset,
 } from '../../../shared/navigation.types';
 import {VehicleList} from '../../map/components/VehicleList';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {FleetPlaceholder} from '../../vehicles/components/FleetPlaceholder';
 import {VehiclePreviewSheet} from '../../vehicles/components/VehiclePreviewSheet';
 import {AvailabilityChips} from '../components/AvailabilityChips';
 import {useVehicleSubset} from '../hooks/useVehicleSubset';
@@ -36,75 +32,62 @@ export function VehicleSubsetScreen({route}: RootScreenProps<'VehicleSubset'>) {
     vehicleIds,
     depotName,
     isFleetLoaded,
-    isOffline,
     previewVehicleId,
     setAvailabilityList,
     setPreviewVehicleId,
   } = useVehicleSubset(subset);
 
-  const isEmpty = vehicleIds.length === 0;
   const hasChips = subset === 'availability' && isFleetLoaded;
   const hasCount = subset !== 'availability' && isFleetLoaded;
   const subtitle = [
     subset === 'battery' ? t('home.subset.lowestFirst') : depotName,
-    hasCount && t('home.vehicleCount', {count: vehicleIds.length}),
+    hasCount && t('vehicles.count', {count: vehicleIds.length}),
   ]
     .filter(Boolean)
     .join(' · ');
 
-  function renderEmptyState() {
-    if (isFleetLoaded) {
-      return (
-        <EmptyState
-          illustration={{vehicleType: 'scooter'}}
-          title={t('home.subset.emptyTitle')}
-          message={t('home.subset.emptyMessage', {depot: depotName})}
-        />
-      );
+  function renderContent() {
+    if (!isFleetLoaded) {
+      return <FleetPlaceholder />;
     }
-    return isOffline ? (
+    return vehicleIds.length === 0 ? (
       <EmptyState
-        illustration={{icon: 'cloud-offline-outline'}}
-        tone="other"
-        title={t('home.kpis.notLoaded')}
-        message={t('common.loadsWhenOnline')}
+        illustration={{vehicleType: 'scooter'}}
+        title={t('map.list.emptyTitle')}
+        message={t('home.subset.emptyMessage', {depot: depotName})}
       />
     ) : (
-      <SkeletonList />
+      <VehicleList
+        key={list}
+        vehicleIds={vehicleIds}
+        onVehiclePress={setPreviewVehicleId}
+      />
     );
   }
 
   return (
-    <>
-      <Screen
-        isScrollable={isEmpty}
-        banner={<OfflineBanner />}
-        header={
-          <ScreenHeader
-            leading="back"
-            title={getTitle(subset, t)}
-            subtitle={subtitle}
-          >
-            {hasChips && (
-              <AvailabilityChips value={list} onChange={setAvailabilityList} />
-            )}
-          </ScreenHeader>
-        }
-      >
-        {isEmpty ? (
-          renderEmptyState()
-        ) : (
-          <VehicleList
-            key={list}
-            vehicleIds={vehicleIds}
-            onVehiclePress={setPreviewVehicleId}
-          />
-        )}
-      </Screen>
-      <VehiclePreviewSheet
-        vehicleId={previewVehicleId}
-        onClose={() => setPreviewVehicleId(null)}
-      />
-    </>
+    <Screen
+      isScrollable={false}
+      banner={<OfflineBanner />}
+      header={
+        <ScreenHeader
+          leading="back"
+          title={getTitle(subset, t)}
+          subtitle={subtitle}
+        >
+          {hasChips && (
+            <AvailabilityChips value={list} onChange={setAvailabilityList} />
+          )}
+        </ScreenHeader>
+      }
+    >
+      {renderContent()}
+      {previewVehicleId !== null && (
+        <VehiclePreviewSheet
+          vehicleId={previewVehicleId}
+          onClose={() => setPreviewVehicleId(null)}
+        />
+      )}
+    </Screen>
   );
 }

@@ -9,7 +9,7 @@ import {useTheme} from '../../../theme';
 const STROKE_WIDTH = 5;
 const OUTLINE_WIDTH = 1.5;
 /** Keeps one damaged vehicle visible among hundreds. */
-const MIN_ARC_SHARE = 0.03;
+const MIN_ARC_FRACTION = 0.03;
 
 interface CategoryRingProps {
   categoryCounts: CategoryCounts;
@@ -27,25 +27,25 @@ export function CategoryRing({
   const radius = center - OUTLINE_WIDTH - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
 
-  let totalShare = 0;
+  let totalFraction = 0;
   const arcs = STATE_CATEGORIES.filter(
     category => categoryCounts[category] > 0,
   ).map(category => {
-    const start = totalShare;
-    const share = Math.max(
+    const start = totalFraction;
+    const fraction = Math.max(
       categoryCounts[category] / vehicleCount,
-      MIN_ARC_SHARE,
+      MIN_ARC_FRACTION,
     );
-    totalShare += share;
-    return {category, start, share};
+    totalFraction += fraction;
+    return {category, start, fraction};
   });
-  const scale = circumference / totalShare;
+  const scale = circumference / totalFraction;
 
   return (
     <View aria-hidden>
       <Svg width={size} height={size}>
         <Circle cx={center} cy={center} r={center} fill={colors.surface} />
-        {arcs.map(({category, start, share}) => (
+        {arcs.map(({category, start, fraction}) => (
           <Circle
             key={category}
             cx={center}
@@ -54,7 +54,7 @@ export function CategoryRing({
             fill="none"
             stroke={colors[category]}
             strokeWidth={STROKE_WIDTH}
-            strokeDasharray={[share * scale, circumference]}
+            strokeDasharray={[fraction * scale, circumference]}
             strokeDashoffset={-start * scale}
             transform={`rotate(-90 ${center} ${center})`}
           />

@@ -33,7 +33,7 @@ function ClusterMarkerContent({cluster, onPress}: ClusterMarkerProps) {
     MARKER_SIZE,
   );
   const label = [
-    t('map.vehicleCount', {count: vehicleCount}),
+    t('vehicles.count', {count: vehicleCount}),
     ...STATE_CATEGORIES.filter(category => categoryCounts[category] > 0).map(
       category =>
         `${t(`domain.stateCategory.${category}`)} ${formatNumber(categoryCounts[category])}`,

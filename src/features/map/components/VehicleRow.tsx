@@ -17,6 +17,7 @@ import {VEHICLE_TYPE_ICONS} from '../../../shared/icons';
 import {selectVehicle} from '../../../store/fleet/fleet.selectors';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {createStyles, SPACING} from '../../../theme';
+import {getBatteryIcon} from '../../vehicles/batteryIcon';
 import {useVehicleLabel} from '../hooks/useVehicleLabel';
 
 interface VehicleRowProps {
@@ -37,8 +38,8 @@ function VehicleCard({vehicle, onPress, selection}: VehicleCardProps) {
   const label = useVehicleLabel(vehicle);
   const category = getStateCategory(vehicle.stateId);
   const isSelected = selection === 'selected';
-  const isLow = isBatteryLow(vehicle.batteryPct);
-  const batteryColor = isLow ? 'problem' : 'textSecondary';
+  const {batteryPct} = vehicle;
+  const batteryColor = isBatteryLow(batteryPct) ? 'problem' : 'textSecondary';
   const details = [
     t(`domain.vehicleType.${vehicle.type}`),
     vehicle.rentalStatus !== 'available' &&
@@ -81,14 +82,18 @@ function VehicleCard({vehicle, onPress, selection}: VehicleCardProps) {
             >
               {details.filter(Boolean).join(' · ')}
             </AppText>
-            <Icon
-              name={isLow ? 'battery-dead-outline' : 'battery-half-outline'}
-              size={16}
-              color={batteryColor}
-            />
-            <AppText variant="captionStrong" color={batteryColor}>
-              {formatPercent(vehicle.batteryPct)}
-            </AppText>
+            {batteryPct !== null && (
+              <>
+                <Icon
+                  name={getBatteryIcon(batteryPct)}
+                  size={16}
+                  color={batteryColor}
+                />
+                <AppText variant="captionStrong" color={batteryColor}>
+                  {formatPercent(batteryPct)}
+                </AppText>
+              </>
+            )}
           </View>
         </View>
       </Card>

@@ -4,6 +4,7 @@ import {Keyboard} from 'react-native';
 import type {LatLng} from '../../../domain/geo';
 import {
   getExpansionRegion,
+  getFleetRegion,
   getStreetRegion,
   getWalkingRegion,
   isInRegion,
@@ -16,7 +17,9 @@ import {useAppStore} from '../../../store/hooks';
 import {
   selectGeofence,
   selectMapStatus,
+  selectMatches,
 } from '../../../store/map/map.selectors';
+import {revealVehicle} from '../../../store/map/map.thunks';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {useClusters} from './useClusters';
 import {useMapCamera} from './useMapCamera';
@@ -83,6 +86,14 @@ export function useFleetMap() {
     [moveCamera],
   );
 
+  function centerOnMatches() {
+    const {vehicles} = selectMatches(store.getState());
+    const region = getFleetRegion(listPositions(vehicles));
+    if (region) {
+      moveCamera(region);
+    }
+  }
+
   const centerOnVehicle = useCallback(
     (vehicleId: string) => {
       const position = selectVehicle(store.getState(), vehicleId)?.position;
@@ -90,6 +101,7 @@ export function useFleetMap() {
       setHighlightedId(vehicleId);
       setSheet(position ? null : {kind: 'preview', vehicleId});
       if (position) {
+        store.dispatch(revealVehicle(vehicleId));
         moveCamera(getStreetRegion(position));
       }
     },
@@ -113,6 +125,10 @@ export function useFleetMap() {
     clusters,
     highlightedId,
     inViewCount: vehiclesInView.length,
+    areMatchesOutOfView:
+      status === 'ready' &&
+      visibleRegion !== null &&
+      vehiclesInView.length === 0,
     // A sheet is a native modal, which would cover the screen that replaced the map.
     sheet: isFocused ? sheet : null,
     searchText,
@@ -123,6 +139,7 @@ export function useFleetMap() {
     openVehicle,
     openCluster,
     centerOnUser,
+    centerOnMatches,
     openFilter,
     openList: () => setSheet({kind: 'list', vehicles: vehiclesInView}),
     closeSheet,

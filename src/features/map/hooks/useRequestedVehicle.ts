@@ -3,14 +3,12 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {MainTabParamList} from '../../../shared/navigation.types';
 import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {revealVehicle} from '../../../store/map/map.thunks';
+import {useAppSelector} from '../../../store/hooks';
 
 type MapScreenProps = BottomTabScreenProps<MainTabParamList, 'Map'>;
 
 /** Calls `onRequest` once for each navigation to the map with a `vehicleId`. */
 export function useRequestedVehicle(onRequest: (vehicleId: string) => void) {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation<MapScreenProps['navigation']>();
   const vehicleId = useRoute<MapScreenProps['route']>().params?.vehicleId;
   const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
@@ -18,9 +16,8 @@ export function useRequestedVehicle(onRequest: (vehicleId: string) => void) {
 
   useEffect(() => {
     if (vehicleId && isFleetLoaded && isFocused) {
-      dispatch(revealVehicle(vehicleId));
       onRequest(vehicleId);
       navigation.setParams({vehicleId: undefined});
     }
-  }, [dispatch, isFleetLoaded, isFocused, navigation, onRequest, vehicleId]);
+  }, [isFleetLoaded, isFocused, navigation, onRequest, vehicleId]);
 }

@@ -1,10 +1,12 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../../shared/components';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
 import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {selectActiveDepotId} from '../../../store/directory/directory.selectors';
 import {useFocusedSelector} from '../../../store/useFocusedSelector';
-import {createStyles, SPACING} from '../../../theme';
+import {createStyles, RADIUS, SPACING} from '../../../theme';
 import {ActiveSheet} from '../components/ActiveSheet';
 import {FleetMarkers} from '../components/FleetMarkers';
 import {ListButton} from '../components/ListButton';
@@ -16,6 +18,7 @@ import {UserLocationMarker} from '../components/UserLocationMarker';
 import {useFleetMap} from '../hooks/useFleetMap';
 
 function DepotMap() {
+  const {t} = useTranslation();
   const {MapView} = useDependencies().views;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,9 +51,9 @@ function DepotMap() {
         </View>
       )}
       {isSearching && (
-        <View style={[StyleSheet.absoluteFill, styles.searchBackground]} />
+        <View style={[StyleSheet.absoluteFill, styles.background]} />
       )}
-      <View style={[styles.statusBarBackground, {height: insets.top}]} />
+      <View style={[styles.background, {height: insets.top}]} />
       <MapToolbar
         searchText={map.searchText}
         hasFilterControls={hasVehicles && !isSearching}
@@ -64,6 +67,15 @@ function DepotMap() {
         />
       ) : (
         <>
+          {map.areMatchesOutOfView && (
+            <Button
+              icon={{mdi: 'map-marker-multiple-outline'}}
+              size="compact"
+              label={t('map.showVehicles')}
+              onPress={map.centerOnMatches}
+              style={styles.showVehiclesButton}
+            />
+          )}
           <View style={styles.statusArea}>
             {status !== 'ready' && <MapStatusCard status={status} />}
           </View>
@@ -93,8 +105,13 @@ export function FleetMapScreen() {
 
 const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.mapLand},
-  searchBackground: {backgroundColor: colors.background},
-  statusBarBackground: {backgroundColor: colors.background, opacity: 0.8},
+  background: {backgroundColor: colors.background},
+  showVehiclesButton: {
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADIUS.round,
+  },
   statusArea: {
     flex: 1,
     justifyContent: 'center',

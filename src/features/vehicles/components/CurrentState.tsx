@@ -40,6 +40,6 @@ export function CurrentState({vehicle}: CurrentStateProps) {
 }
 
 const styles = StyleSheet.create({
-  status: {maxWidth: '42%', alignItems: 'flex-end', gap: 2},
+  status: {maxWidth: '50%', alignItems: 'flex-end', gap: 2},
   syncStatus: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Vehicle} from '../../../domain/vehicle';
 import {getStateCategory} from '../../../domain/vehicleState';
-import {IconTile, TitleBlock} from '../../../shared/components';
+import {AppText, IconTile, TitleBlock} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {VEHICLE_TYPE_ICONS} from '../../../shared/icons';
 import {SPACING} from '../../../theme';
@@ -29,8 +29,15 @@ export function PreviewHeader({vehicle, nowMs}: PreviewHeaderProps) {
         icon={VEHICLE_TYPE_ICONS[vehicle.type]}
         tone={getStateCategory(vehicle.stateId)}
       />
-      <TitleBlock isLarge title={vehicle.code} subtitle={details.join(' · ')} />
-      <CurrentState vehicle={vehicle} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <TitleBlock isLarge title={vehicle.code} />
+          <CurrentState vehicle={vehicle} />
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {details.join(' · ')}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -43,4 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  text: {flex: 1},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
 });

@@ -74,6 +74,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   row: {flexDirection: 'row', gap: 5, paddingLeft: SPACING.sm},
-  column: {gap: 2, paddingVertical: 7},
+  column: {gap: 2, paddingHorizontal: 6, paddingVertical: 7},
   label: {flexShrink: 1},
 }));

@@ -8,8 +8,7 @@ import {
 import {AppText, Icon, type IconName} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {createStyles, RADIUS, SPACING, type ColorName} from '../../../theme';
-
-const FULL_BATTERY_ICON_PCT = 75;
+import {getBatteryIcon} from '../batteryIcon';
 
 const CHARGE_STATUS_ICONS: Record<ChargeStatus, IconName> = {
   charging: 'flash',
@@ -26,16 +25,6 @@ interface TileProps {
   value: string;
   icon: IconName;
   color: ColorName;
-}
-
-function getBatteryIcon(batteryPct: number | null): IconName {
-  if (batteryPct === null) {
-    return 'help-circle-outline';
-  }
-  if (isBatteryLow(batteryPct)) {
-    return 'battery-dead-outline';
-  }
-  return batteryPct < FULL_BATTERY_ICON_PCT ? 'battery-half' : 'battery-full';
 }
 
 function Tile({label, value, icon, color}: TileProps) {

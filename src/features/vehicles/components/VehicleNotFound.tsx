@@ -1,24 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, SkeletonList} from '../../../shared/components';
+import {Button, EmptyState} from '../../../shared/components';
 import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
 import {useAppSelector} from '../../../store/hooks';
-import {SPACING} from '../../../theme';
+import {FleetPlaceholder} from './FleetPlaceholder';
 
 interface VehicleNotFoundProps {
   onGoBack(): void;
 }
 
-/** Shows a skeleton until the depot has loaded, since the vehicle may yet arrive. */
+/** Shows a placeholder until the depot has loaded, since the vehicle may yet arrive. */
 export function VehicleNotFound({onGoBack}: VehicleNotFoundProps) {
   const {t} = useTranslation();
   const isFleetLoaded = useAppSelector(selectIsFleetLoaded);
   if (!isFleetLoaded) {
-    return (
-      <View style={styles.skeleton}>
-        <SkeletonList />
-      </View>
-    );
+    return <FleetPlaceholder />;
   }
   return (
     <EmptyState
@@ -31,7 +26,3 @@ export function VehicleNotFound({onGoBack}: VehicleNotFoundProps) {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: {padding: SPACING.lg},
-});

@@ -17,9 +17,9 @@ import {TelemetryTiles} from './TelemetryTiles';
 import {VehicleActions} from './VehicleActions';
 import {VehicleNotFound} from './VehicleNotFound';
 
-interface VehiclePreviewProps {
+export interface VehiclePreviewProps {
   vehicleId: string;
-  /** Must close the enclosing sheet, which would cover the screen that opens next. */
+  /** Also called before another screen opens. */
   onClose(): void;
 }
 
@@ -67,7 +67,7 @@ export function VehiclePreview({vehicleId, onClose}: VehiclePreviewProps) {
             style={styles.profileButton}
           />
           <IconButton
-            icon="chevron-down"
+            icon="close"
             accessibilityLabel={t('vehicles.hidePreview')}
             onPress={onClose}
             style={styles.closeButton}

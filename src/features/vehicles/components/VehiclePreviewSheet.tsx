@@ -1,19 +1,10 @@
 import {Sheet} from '../../../shared/components';
-import {VehiclePreview} from './VehiclePreview';
+import {VehiclePreview, type VehiclePreviewProps} from './VehiclePreview';
 
-interface VehiclePreviewSheetProps {
-  /** Null hides the sheet. */
-  vehicleId: string | null;
-  onClose(): void;
-}
-
-export function VehiclePreviewSheet({
-  vehicleId,
-  onClose,
-}: VehiclePreviewSheetProps) {
-  return vehicleId === null ? null : (
-    <Sheet isVisible isScrollable={false} onClose={onClose}>
-      <VehiclePreview vehicleId={vehicleId} onClose={onClose} />
+export function VehiclePreviewSheet(previewProps: VehiclePreviewProps) {
+  return (
+    <Sheet isVisible isScrollable={false} onClose={previewProps.onClose}>
+      <VehiclePreview {...previewProps} />
     </Sheet>
   );
 }

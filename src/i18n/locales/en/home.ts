@@ -1,8 +1,6 @@
 export const home = {
   updated: 'Updated {{time}}',
   switchDepot: 'Switch depot. {{depot}}, {{caption}}',
-  vehicleCount_one: '{{count, number}} vehicle',
-  vehicleCount_other: '{{count, number}} vehicles',
   kpis: {
     availability: 'Fleet availability',
     battery: 'Average state of charge',
@@ -30,14 +28,12 @@ export const home = {
   },
   breakdown: {
     title: 'Fleet by state',
-    empty: 'Vehicles show up here once your operator adds them to this depot.',
   },
   subset: {
     unavailable: 'Unavailable',
     available: 'Available',
     battery: 'State of charge',
     lowestFirst: 'Lowest first',
-    emptyTitle: 'No vehicles here',
     emptyMessage: 'No vehicle in {{depot}} is in this group right now.',
   },
 };

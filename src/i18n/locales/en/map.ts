@@ -11,11 +11,10 @@ export const map = {
     noPosition: 'No position',
     removed: 'No longer in this depot',
   },
-  vehicleCount_one: '{{count, number}} vehicle',
-  vehicleCount_other: '{{count, number}} vehicles',
   inViewCount: '{{value, number}} in view',
   matchingCount_one: '{{count, number}} matching',
   matchingCount_other: '{{count, number}} matching',
+  showVehicles: 'Go to vehicles',
   radar: 'Open radar',
   location: {
     center: 'Go to my location',
@@ -25,7 +24,7 @@ export const map = {
     denied: {
       title: 'Allow location',
       message:
-        'Allow Fleetwright to use your location in Settings to see where you are on the map.',
+        'To see where you are on the map, open Settings and let Fleetwright use your location.',
     },
     servicesOff: {
       title: 'Location is off',
@@ -84,12 +83,12 @@ export const map = {
     },
     noMatch: {
       title: 'No vehicles match',
-      message: 'Your filters hide every vehicle in this depot.',
+      message: 'Your filters hide every vehicle.',
     },
     noPositions: {
       title: 'No positions yet',
       message:
-        'No vehicle in this depot has reported where it is. Find them in the list or by code.',
+        'None of these vehicles has reported where it is. Find them in the list or by code.',
     },
     resetFilters: 'Reset filters',
   },

@@ -1,4 +1,6 @@
 export const vehicles = {
+  count_one: '{{count, number}} vehicle',
+  count_other: '{{count, number}} vehicles',
   seen: 'seen {{age}}',
   noPosition: 'No position. This vehicle is not on the map.',
   stalePosition: 'Position is {{duration}} old. It may have moved.',

@@ -2,7 +2,7 @@ import type {Translation} from '../en';
 
 export const history: Translation['history'] = {
   title: 'Historial',
-  stateChange: 'Pasa a {{state}}',
+  stateChange: 'Pasó a «{{state}}»',
   previousState: 'antes: {{state}}',
   taskCreated: 'Nueva tarea: {{category}}',
   taskCompleted: 'Tarea completada: {{category}}',
@@ -27,7 +27,7 @@ export const history: Translation['history'] = {
     network: 'por la red',
   },
   showOlder: 'Ver anteriores',
-  end: 'No hay nada anterior.',
+  end: 'No hay registros anteriores.',
   emptyTitle: 'Aún no hay historial',
   emptyMessage:
     'Aquí aparecerán los cambios de estado, las tareas, los daños y los bloqueos.',

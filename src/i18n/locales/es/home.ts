@@ -3,8 +3,6 @@ import type {Translation} from '../en';
 export const home: Translation['home'] = {
   updated: 'Act. {{time}}',
   switchDepot: 'Cambiar de base. {{depot}}, {{caption}}',
-  vehicleCount_one: '{{count, number}} vehículo',
-  vehicleCount_other: '{{count, number}} vehículos',
   kpis: {
     availability: 'Disponibilidad de la flota',
     battery: 'Nivel medio de carga',
@@ -32,15 +30,12 @@ export const home: Translation['home'] = {
   },
   breakdown: {
     title: 'Flota por estado',
-    empty:
-      'Los vehículos aparecerán aquí cuando tu operador los añada a esta base.',
   },
   subset: {
     unavailable: 'No disponibles',
     available: 'Disponibles',
     battery: 'Nivel de carga',
     lowestFirst: 'De menor a mayor',
-    emptyTitle: 'No hay vehículos aquí',
     emptyMessage: 'Ningún vehículo de {{depot}} está ahora en este grupo.',
   },
 };

@@ -14,11 +14,10 @@ export const map: Translation['map'] = {
     noPosition: 'Sin posición',
     removed: 'Ya no está en esta base',
   },
-  vehicleCount_one: '{{count, number}} vehículo',
-  vehicleCount_other: '{{count, number}} vehículos',
   inViewCount: '{{value, number}} a la vista',
   matchingCount_one: '{{count, number}} resultado',
   matchingCount_other: '{{count, number}} resultados',
+  showVehicles: 'Ir a los vehículos',
   radar: 'Abrir el radar',
   location: {
     center: 'Ir a mi ubicación',
@@ -28,7 +27,7 @@ export const map: Translation['map'] = {
     denied: {
       title: 'Permite la ubicación',
       message:
-        'Permite que Fleetwright use tu ubicación en Ajustes para verte en el mapa.',
+        'Para verte en el mapa, abre Ajustes y permite que Fleetwright use tu ubicación.',
     },
     servicesOff: {
       title: 'La ubicación está desactivada',
@@ -42,7 +41,7 @@ export const map: Translation['map'] = {
     lowBattery: 'Menos del {{percent}}',
     stateCategory: 'Estado',
     battery: 'Batería',
-    batteryRange: 'De {{min}} a {{max}}',
+    batteryRange: 'Del {{min}} al {{max}}',
     anyBattery: 'Cualquier nivel',
     taskCategory: 'Tarea abierta',
     noTaskFilter: 'Con o sin tarea',
@@ -91,7 +90,7 @@ export const map: Translation['map'] = {
     noPositions: {
       title: 'Aún no hay posiciones',
       message:
-        'Ningún vehículo de esta base ha enviado su posición. Búscalos en la lista o por código.',
+        'Ninguno de estos vehículos ha enviado su posición. Búscalos en la lista o por código.',
     },
     resetFilters: 'Restablecer filtros',
   },

@@ -1,7 +1,9 @@
 import type {Translation} from '../en';
 
 export const vehicles: Translation['vehicles'] = {
-  seen: 'visto {{age}}',
+  count_one: '{{count, number}} vehículo',
+  count_other: '{{count, number}} vehículos',
+  seen: 'señal {{age}}',
   noPosition: 'Sin posición. Este vehículo no está en el mapa.',
   stalePosition: 'Posición de hace {{duration}}. Puede haberse movido.',
   undatedPosition: 'Posición sin fecha. Puede haberse movido.',
@@ -24,10 +26,10 @@ export const vehicles: Translation['vehicles'] = {
     tasks: 'Tareas',
     damage: 'Daños',
   },
-  stateSet: '{{code}} pasa a {{state}}',
-  stateRestored: '{{code}} vuelve a {{state}}',
+  stateSet: '{{code}} pasa a «{{state}}»',
+  stateRestored: '{{code}} vuelve a «{{state}}»',
   undoSuperseded: 'No se deshizo: {{code}} tiene un estado más reciente.',
-  stateSetByOther: '{{name}} cambió {{code}} a {{state}}',
+  stateSetByOther: '{{name}} cambió {{code}} a «{{state}}»',
   vehicle: 'Vehículo',
   notFound: {
     title: 'El vehículo no está en esta base',

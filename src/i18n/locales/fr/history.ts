@@ -26,13 +26,13 @@ export const history: Translation['history'] = {
     bluetooth: 'par Bluetooth',
     network: 'par le réseau',
   },
-  showOlder: 'Voir plus ancien',
-  end: 'Rien de plus ancien.',
+  showOlder: 'Afficher la suite',
+  end: 'Début de l’historique.',
   emptyTitle: 'Pas encore d’historique',
   emptyMessage:
     'Les changements d’état, tâches, dommages et verrouillages apparaîtront ici.',
   earlierHistory: 'Historique antérieur',
   offlineTitle: 'L’historique nécessite une connexion',
-  failedTitle: 'L’historique n’a pas pu être chargé',
+  failedTitle: 'Historique indisponible',
   failedMessage: 'Vérifiez le réseau et réessayez.',
 };

@@ -1,10 +1,8 @@
 import type {Translation} from '../en';
 
 export const home: Translation['home'] = {
-  updated: 'À jour {{time}}',
+  updated: 'MàJ\u00A0{{time}}',
   switchDepot: 'Changer de dépôt. {{depot}}, {{caption}}',
-  vehicleCount_one: '{{count, number}} véhicule',
-  vehicleCount_other: '{{count, number}} véhicules',
   kpis: {
     availability: 'Disponibilité de la flotte',
     battery: 'Charge moyenne',
@@ -32,15 +30,12 @@ export const home: Translation['home'] = {
   },
   breakdown: {
     title: 'Flotte par état',
-    empty:
-      'Les véhicules s’afficheront ici quand votre opérateur les aura ajoutés à ce dépôt.',
   },
   subset: {
     unavailable: 'Indisponibles',
     available: 'Disponibles',
     battery: 'Niveau de charge',
     lowestFirst: 'Les plus faibles d’abord',
-    emptyTitle: 'Aucun véhicule ici',
     emptyMessage:
       'Aucun véhicule de {{depot}} n’est dans ce groupe pour le moment.',
   },

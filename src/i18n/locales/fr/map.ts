@@ -14,11 +14,10 @@ export const map: Translation['map'] = {
     noPosition: 'Sans position',
     removed: 'N’est plus dans ce dépôt',
   },
-  vehicleCount_one: '{{count, number}} véhicule',
-  vehicleCount_other: '{{count, number}} véhicules',
   inViewCount: '{{value, number}} à l’écran',
   matchingCount_one: '{{count, number}} résultat',
   matchingCount_other: '{{count, number}} résultats',
+  showVehicles: 'Voir les véhicules',
   radar: 'Ouvrir le radar',
   location: {
     center: 'Aller à ma position',
@@ -28,12 +27,12 @@ export const map: Translation['map'] = {
     denied: {
       title: 'Autorisez la localisation',
       message:
-        'Autorisez Fleetwright à utiliser votre position dans les réglages pour vous voir sur la carte.',
+        'Pour vous situer sur la carte, ouvrez les réglages et autorisez Fleetwright à utiliser votre position.',
     },
     servicesOff: {
       title: 'La localisation est désactivée',
       message:
-        'Activez la localisation du téléphone pour vous voir sur la carte.',
+        'Activez la localisation du téléphone pour vous situer sur la carte.',
     },
   },
   filter: {
@@ -93,7 +92,7 @@ export const map: Translation['map'] = {
     noPositions: {
       title: 'Aucune position reçue',
       message:
-        'Aucun véhicule de ce dépôt n’a transmis sa position. Retrouvez-les dans la liste ou par code.',
+        'Aucun de ces véhicules n’a transmis sa position. Retrouvez-les dans la liste ou par code.',
     },
     resetFilters: 'Réinitialiser les filtres',
   },

@@ -1,10 +1,12 @@
 import type {Translation} from '../en';
 
 export const vehicles: Translation['vehicles'] = {
-  seen: 'vu {{age}}',
+  count_one: '{{count, number}} véhicule',
+  count_other: '{{count, number}} véhicules',
+  seen: 'signal {{age}}',
   noPosition: 'Aucune position. Ce véhicule n’est pas sur la carte.',
-  stalePosition: 'Position datant de {{duration}}. Il a pu être déplacé.',
-  undatedPosition: 'Position sans date. Il a pu être déplacé.',
+  stalePosition: 'Position vieille de {{duration}}\u00A0: elle a pu changer.',
+  undatedPosition: 'La position n’est pas datée et a pu changer.',
   battery: 'Batterie',
   noBatteryReading: 'Inconnue',
   charge: 'Charge',
@@ -18,7 +20,7 @@ export const vehicles: Translation['vehicles'] = {
   openProfile: 'Ouvrir la fiche',
   navigate: 'Itinéraire',
   mapsUnavailable:
-    'Aucune app de cartes n’a pu s’ouvrir. Installez-en une et réessayez.',
+    'Aucune application de navigation n’est disponible. Installez-en une et réessayez.',
   tabs: {
     state: 'État',
     tasks: 'Tâches',
@@ -27,11 +29,11 @@ export const vehicles: Translation['vehicles'] = {
   stateSet: '{{code}} passe à «\u00A0{{state}}\u00A0»',
   stateRestored: '{{code}} revient à «\u00A0{{state}}\u00A0»',
   undoSuperseded: 'Non annulé\u00A0: {{code}} a un état plus récent.',
-  stateSetByOther: '{{name}} a passé {{code}} à «\u00A0{{state}}\u00A0»',
+  stateSetByOther: '{{name}} a fait passer {{code}} à «\u00A0{{state}}\u00A0»',
   vehicle: 'Véhicule',
   notFound: {
     title: 'Véhicule absent de ce dépôt',
     message: 'Il a été transféré dans un autre dépôt ou retiré de la flotte.',
-    goBack: 'Revenir',
+    goBack: 'Retour',
   },
 };
