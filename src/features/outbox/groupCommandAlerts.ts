@@ -16,10 +16,13 @@ export function groupCommandAlerts(alerts: Alert[]): CommandAlertGroup[] {
   return [...causes].map(cause => {
     const commands = commandAlerts
       .filter(alert => alert.cause === cause)
-      .map(alert => alert.command);
+      .map(alert => alert.command)
+      .sort((first, second) =>
+        first.target.vehicleCode.localeCompare(second.target.vehicleCode),
+      );
     const vehicleCodes = [
       ...new Set(commands.map(command => command.target.vehicleCode)),
-    ].sort();
+    ];
     return {cause, commands, vehicleCodes};
   });
 }
