@@ -1,8 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FieldValue} from 'firebase-admin/firestore';
 import {AccessibilityInfo} from 'react-native';
-import {selectDepot} from '../../../src/store/directory/directory.selectors';
-import {switchDepot} from '../../../src/store/directory/directory.thunks';
+import {
+  refreshDirectory,
+  switchDepot,
+} from '../../../src/store/directory/directory.thunks';
 import {setVehicleStates} from '../../../src/store/fleet/fleet.thunks';
 import {
   getAdmin,
@@ -69,9 +71,9 @@ describe('the vehicle profile', () => {
     expect(await screen.findByRole('tab', {name: 'Map'})).toBeSelected();
   });
 
-  it('does not load forever while its depot is unavailable offline', async () => {
+  it('says that a depot opened offline has not loaded', async () => {
     const {depotId} = await createTestDepot({branchId: depot.branchId});
-    await phone.waitForState(state => selectDepot(state, depotId));
+    await phone.dispatch(refreshDirectory());
     phone.disconnect();
 
     await phone.dispatch(switchDepot(depotId));
