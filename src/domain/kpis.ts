@@ -1,4 +1,3 @@
-import type {Vehicle} from './vehicle';
 import {
   createCategoryCounts,
   getStateCategory,
@@ -18,9 +17,16 @@ export interface DepotKpis {
   categoryCounts: CategoryCounts;
 }
 
-export interface DepotKpiInput {
-  vehicles: readonly Pick<Vehicle, 'id' | 'stateId' | 'batteryPct'>[];
-  openTaskVehicleIds: ReadonlySet<string>;
+export interface BatteryTotals {
+  /** Vehicles with a known battery level. */
+  levelCount: number;
+  levelSum: number;
+}
+
+export interface DepotTotals {
+  vehicleCountByStateId: ReadonlyMap<StateId, number>;
+  battery: BatteryTotals;
+  openTaskVehicleCount: number;
   availableStateIds: StateId[];
 }
 
@@ -29,33 +35,32 @@ function divideToOneDecimal(dividend: number, divisor: number): number | null {
 }
 
 export function computeDepotKpis({
-  vehicles,
-  openTaskVehicleIds,
+  vehicleCountByStateId,
+  battery,
+  openTaskVehicleCount,
   availableStateIds,
-}: DepotKpiInput): DepotKpis {
+}: DepotTotals): DepotKpis {
   const categoryCounts = createCategoryCounts();
-  for (const vehicle of vehicles) {
-    categoryCounts[getStateCategory(vehicle.stateId)] += 1;
+  let vehicleCount = 0;
+  let availableCount = 0;
+  for (const [stateId, stateCount] of vehicleCountByStateId) {
+    categoryCounts[getStateCategory(stateId)] += stateCount;
+    vehicleCount += stateCount;
+    if (stateId !== 'retired' && availableStateIds.includes(stateId)) {
+      availableCount += stateCount;
+    }
   }
-  const activeVehicles = vehicles.filter(({stateId}) => stateId !== 'retired');
-  const availableCount = activeVehicles.filter(({stateId}) =>
-    availableStateIds.includes(stateId),
-  ).length;
-  const batteryLevels = vehicles.flatMap(({batteryPct}) => batteryPct ?? []);
-  const batterySum = batteryLevels.reduce((sum, level) => sum + level, 0);
+  const activeCount =
+    vehicleCount - (vehicleCountByStateId.get('retired') ?? 0);
 
   return {
-    vehicleCount: vehicles.length,
-    activeCount: activeVehicles.length,
+    vehicleCount,
+    activeCount,
     availableCount,
     availableStateIds,
-    availabilityPct: divideToOneDecimal(
-      availableCount * 100,
-      activeVehicles.length,
-    ),
-    averageBatteryPct: divideToOneDecimal(batterySum, batteryLevels.length),
-    openTaskVehicleCount: vehicles.filter(({id}) => openTaskVehicleIds.has(id))
-      .length,
+    availabilityPct: divideToOneDecimal(availableCount * 100, activeCount),
+    averageBatteryPct: divideToOneDecimal(battery.levelSum, battery.levelCount),
+    openTaskVehicleCount,
     categoryCounts,
   };
 }
