@@ -9,7 +9,12 @@ import {
   initializeAuth,
   type Auth,
 } from 'firebase/auth';
-import {getFirestore, type Firestore} from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import {
   getFirestore as getLiteFirestore,
   type Firestore as LiteFirestore,
@@ -79,7 +84,12 @@ export function createFirebaseClient(
         `https://us-central1-${settings.options.projectId}.cloudfunctions.net`,
       ),
       liteDb: getLiteFirestore(app),
-      listenerDb: getFirestore(app),
+      // The default LRU collector would retain the result of every cursor query of a shift.
+      listenerDb: initializeFirestore(app, {
+        localCache: memoryLocalCache({
+          garbageCollector: memoryEagerGarbageCollector(),
+        }),
+      }),
     };
     settings.configureSdk?.(sdk);
     return sdk;

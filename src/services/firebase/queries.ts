@@ -92,11 +92,13 @@ export function fetchFirstPage<Item>(
   return fetchPage();
 }
 
+/** Requests no further page once `signal` is aborted, and fails instead. */
 export async function fetchAllPages<Item>(
   client: FirebaseClient,
   reader: CollectionReader<Item>,
   constraints: QueryConstraint[],
   pageSize: number,
+  signal?: AbortSignal,
 ): Promise<ApiResult<Item[]>> {
   const items: Item[] = [];
   let result = await fetchFirstPage(client, reader, constraints, pageSize);
@@ -104,6 +106,9 @@ export async function fetchAllPages<Item>(
     items.push(...result.value.items);
     if (!result.value.fetchNextPage) {
       return {status: 'ok', value: items};
+    }
+    if (signal?.aborted) {
+      return {status: 'failed', reason: 'unavailable'};
     }
     result = await result.value.fetchNextPage();
   }

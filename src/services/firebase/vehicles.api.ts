@@ -40,13 +40,14 @@ export function createVehiclesApi(client: FirebaseClient): VehiclesApi {
     scope: DepotScope,
     fromMs: number,
     toMs: number,
+    signal: AbortSignal,
   ) {
     const constraints = [
       ...buildDepotConstraints(scope),
       where(reader.timeField, '>', new Date(fromMs)),
       where(reader.timeField, '<=', new Date(toMs)),
     ];
-    return fetchAllPages(client, reader, constraints, PAGE_SIZE);
+    return fetchAllPages(client, reader, constraints, PAGE_SIZE, signal);
   }
 
   function watchPeriod<Item>(
@@ -64,12 +65,13 @@ export function createVehiclesApi(client: FirebaseClient): VehiclesApi {
   }
 
   return {
-    fetchVehicles: scope =>
+    fetchVehicles: (scope, signal) =>
       fetchAllPages(
         client,
         VEHICLE_READER,
         buildDepotConstraints(scope),
         PAGE_SIZE,
+        signal,
       ),
 
     async fetchVehiclesByCode(branchIds, codes) {
@@ -90,10 +92,10 @@ export function createVehiclesApi(client: FirebaseClient): VehiclesApi {
         : result;
     },
 
-    async fetchChanges(scope, fromMs, toMs) {
+    async fetchChanges(scope, fromMs, toMs, signal) {
       const [vehicles, removedIds] = await Promise.all([
-        fetchPeriod(VEHICLE_READER, scope, fromMs, toMs),
-        fetchPeriod(REMOVED_ID_READER, scope, fromMs, toMs),
+        fetchPeriod(VEHICLE_READER, scope, fromMs, toMs, signal),
+        fetchPeriod(REMOVED_ID_READER, scope, fromMs, toMs, signal),
       ]);
       if (vehicles.status === 'failed') {
         return vehicles;

@@ -5,7 +5,10 @@ import type {Unsubscribe} from '../service.types';
 import type {ApiResult, Observer} from './api.types';
 
 export interface VehiclesApi {
-  fetchVehicles(scope: DepotScope): Promise<ApiResult<Vehicle[]>>;
+  fetchVehicles(
+    scope: DepotScope,
+    signal: AbortSignal,
+  ): Promise<ApiResult<Vehicle[]>>;
   /** Returns the vehicles of `branchIds` whose `code` is one of `codes`. */
   fetchVehiclesByCode(
     branchIds: string[],
@@ -16,6 +19,7 @@ export interface VehiclesApi {
     scope: DepotScope,
     fromMs: number,
     toMs: number,
+    signal: AbortSignal,
   ): Promise<ApiResult<FleetChanges>>;
   /** Each result holds every change after server time `fromMs`. */
   watchChanges(

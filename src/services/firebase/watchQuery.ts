@@ -56,7 +56,12 @@ export function watchQuery<Item>(
     },
     error => {
       cancelFailureTimer?.();
-      observer.onFailure(getFailureReason(error));
+      const reason = getFailureReason(error);
+      // The SDK retries network errors itself, so this is a missing index or similar.
+      if (reason !== 'denied') {
+        client.crashReporter.recordError(error);
+      }
+      observer.onFailure(reason);
     },
   );
 

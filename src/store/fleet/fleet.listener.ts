@@ -3,9 +3,15 @@ import type {DepotScope} from '../../domain/organization';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/time';
 import type {ApiResult} from '../../services/firebase/api.types';
 import {selectOnlineScope} from '../connection/connection.selectors';
+import {selectIsForeground} from '../connection/connection.slice';
 import {handleListenerFailure} from '../connection/connection.thunks';
 import {selectLastContactAt} from '../connection/serverClock.slice';
-import type {AppStore, StoreListener, StoreServices} from '../store.types';
+import type {
+  AppStore,
+  RootState,
+  StoreListener,
+  StoreServices,
+} from '../store.types';
 import {combineUnsubscribes, watchState} from '../watchState';
 import {fleetChanged, fleetListenerConfirmed, fleetLoaded} from './fleet.slice';
 import {omitMirroredChanges} from './omitMirroredChanges';
@@ -33,9 +39,10 @@ function startSyncCycle(
   cursorMs: number,
 ): SyncCycle {
   const subscribedAt = clock.getTimeMs();
+  const abortController = new AbortController();
+  const {signal} = abortController;
   let liveChanges: FleetChanges | null = null;
   let isFetched = false;
-  let isStopped = false;
 
   const throttle = createThrottle(clock, BATCH_INTERVAL_MS, () => {
     const {fleet} = getState();
@@ -62,7 +69,7 @@ function startSyncCycle(
     applyValue: (value: Value) => void,
   ) {
     const result = await request;
-    if (isStopped) {
+    if (signal.aborted) {
       return;
     }
     if (result.status === 'ok') {
@@ -84,12 +91,17 @@ function startSyncCycle(
 
   const fromMs = getState().fleet.cursorMs;
   if (fromMs === null || cursorMs - fromMs > MAX_CURSOR_AGE_MS) {
-    applyResponse(backend.vehicles.fetchVehicles(scope), vehicles => {
+    applyResponse(backend.vehicles.fetchVehicles(scope, signal), vehicles => {
       const changes = addLiveChanges({vehicles, removedIds: []});
       dispatch(fleetLoaded({vehicles: changes.vehicles, cursorMs}));
     });
   } else {
-    const request = backend.vehicles.fetchChanges(scope, fromMs, cursorMs);
+    const request = backend.vehicles.fetchChanges(
+      scope,
+      fromMs,
+      cursorMs,
+      signal,
+    );
     applyResponse(request, fetchedChanges => {
       const {fleet} = getState();
       const changes = omitMirroredChanges(
@@ -106,16 +118,21 @@ function startSyncCycle(
       ((liveChanges?.vehicles.length ?? 0) > MAX_LISTENER_RESULT_COUNT ||
         clock.getTimeMs() - subscribedAt >= MAX_CYCLE_DURATION_MS),
     stop() {
-      isStopped = true;
+      abortController.abort();
       throttle.cancelRun();
       unsubscribe();
     },
   };
 }
 
+/** Probes stop in the background, so the cursor could not advance and the result would grow. */
+function selectForegroundScope(state: RootState) {
+  return selectIsForeground(state) && selectOnlineScope(state);
+}
+
 /** Mirrors the active depot. Each cursor comes from the server time in a connection probe. */
 export const startFleetSync: StoreListener = (store, services) =>
-  watchState(store, selectOnlineScope, scope => {
+  watchState(store, selectForegroundScope, scope => {
     let cycle: SyncCycle | undefined;
     return combineUnsubscribes(
       watchState(store, selectLastContactAt, serverTimeMs => {

@@ -1,4 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {getApps} from 'firebase/app';
+import {collection, getDocsFromCache, getFirestore} from 'firebase/firestore';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../src/domain/time';
 import {probeConnection} from '../../../src/store/connection/connection.thunks';
 import {
@@ -11,6 +13,7 @@ import {
   selectVehicles,
 } from '../../../src/store/fleet/fleet.selectors';
 import {fleetChanged} from '../../../src/store/fleet/fleet.slice';
+import {signIn as startSignIn} from '../../../src/store/session/session.thunks';
 import {getAdmin} from '../../support/admin';
 import {buildVehicle} from '../../support/builders';
 import {
@@ -19,6 +22,7 @@ import {
   writeServerDocument,
 } from '../../support/testDepot';
 import {startPhone} from '../../support/testPhone';
+import {waitUntil} from '../../support/waitUntil';
 
 let depot, vehicle, phone;
 
@@ -122,6 +126,25 @@ describe('the first load', () => {
     expect(selectVehicles(phone.getState())).toHaveLength(501);
   });
 
+  it('requests no further page once it is abandoned', async () => {
+    await addVehicles(500, {updatedAt: getPastDate(DAY_MS)});
+    const {vehicles} = phone.getServices().backend;
+    const {fetchVehicles} = vehicles;
+    const fetchSpy = jest
+      .spyOn(vehicles, 'fetchVehicles')
+      .mockImplementation((...requestArguments) => {
+        const response = fetchVehicles(...requestArguments);
+        phone.device.isForeground.set(false);
+        return response;
+      });
+    const {email, password} = await depot.addUser();
+
+    await phone.dispatch(startSignIn(email, password));
+    const response = await waitUntil(() => fetchSpy.mock.results[0]?.value);
+
+    expect(response.status).toBe('failed');
+  });
+
   it('keeps a change made after its page was read', async () => {
     interceptResponse('fetchVehicles', () => updateVehicle({batteryPct: 7}));
 
@@ -172,6 +195,14 @@ describe('a cursor advance', () => {
     await advanceCursor();
 
     expect(getVehicle()).toBe(mirroredVehicle);
+  });
+
+  it('takes its time from the server, not from the phone', async () => {
+    phone.device.services.clock.setSkew(HOUR_MS);
+
+    await advanceCursor();
+
+    expect(getCursorMs()).toBeLessThan(Date.now());
   });
 
   it('happens at the next probe once the listener result is large', async () => {
@@ -277,6 +308,17 @@ describe('a live depot', () => {
     expect(await phone.waitForState(getVehicle)).toMatchObject({
       id: vehicle.id,
     });
+  });
+
+  it('leaves no vehicle in the SDK cache once the app is in the background', async () => {
+    await updateVehicle({batteryPct: 7});
+    await waitForBatteryChange();
+
+    phone.device.isForeground.set(false);
+
+    const listenerDb = getFirestore(getApps()[0]);
+    const {size} = await getDocsFromCache(collection(listenerDb, 'vehicles'));
+    expect(size).toBe(0);
   });
 
   it('stores only the chunk of a changed vehicle', async () => {
