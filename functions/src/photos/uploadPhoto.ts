@@ -55,6 +55,6 @@ export function defineUploadPhoto(photoStore: PhotoStore) {
       const bytes = Buffer.from(base64, 'base64');
       return {storagePath: await storePhotoOnce(photoStore, photo, bytes)};
     },
-    {memory: '2GiB', concurrency: 4},
+    {memory: '2GiB', concurrency: 4, timeoutSeconds: 120},
   );
 }

@@ -7,26 +7,30 @@ import {
 import type {Actor} from '../../domain/taskTransitions';
 import {selectConnectionId} from '../connection/connection.selectors';
 import {probeConnection} from '../connection/connection.thunks';
-import {selectUserId} from '../session/session.slice';
 import type {AppThunk} from '../store.types';
 import {applySendOutcome} from './applySendOutcome';
 import {selectOutboxItem} from './outbox.selectors';
 import {itemsUpdated} from './outbox.slice';
 
-/** Uploads from the first unsent photo, then sends the command itself. */
+/**
+ * Uploads from the first unsent photo, then sends the command itself. It stops
+ * when the connection or session ends, because the next one starts its own attempt.
+ */
 function transmitItem(
   {command, uploadedPhotoCount}: OutboxItem,
   actor: Actor,
 ): AppThunk<Promise<SendOutcome>> {
   return async (dispatch, getState, {backend, photoFiles}) => {
-    const isSessionActive = () => selectUserId(getState()) === command.userId;
+    const connectionId = selectConnectionId(getState());
+    const isConnectionCurrent = () =>
+      selectConnectionId(getState()) === connectionId;
     const unsentPhotos = getCommandPhotos(command).slice(uploadedPhotoCount);
 
     for (const [index, photo] of unsentPhotos.entries()) {
       const base64 = await photoFiles.readPhotoBase64(command.userId, photo.id);
-      if (base64 === null || !isSessionActive()) {
+      if (base64 === null || !isConnectionCurrent()) {
         return getFailureOutcome(
-          base64 === null ? 'invalidPhoto' : 'unauthenticated',
+          base64 === null ? 'invalidPhoto' : 'unavailable',
         );
       }
       const result = await backend.callFunction('uploadPhoto', {
@@ -50,9 +54,9 @@ function transmitItem(
         }),
       );
     }
-    return isSessionActive()
+    return isConnectionCurrent()
       ? backend.sendCommand(command, actor)
-      : getFailureOutcome('unauthenticated');
+      : getFailureOutcome('unavailable');
   };
 }
 

@@ -1,7 +1,10 @@
 import {MAX_ATTEMPT_COUNT} from '../../../src/domain/outbox';
 import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time';
 import {selectAlerts} from '../../../src/store/alerts/alerts.slice';
-import {selectIsOffline} from '../../../src/store/connection/connection.slice';
+import {
+  listenerRestartRequested,
+  selectIsOffline,
+} from '../../../src/store/connection/connection.slice';
 import {probeConnection} from '../../../src/store/connection/connection.thunks';
 import {selectVehicle} from '../../../src/store/fleet/fleet.selectors';
 import {selectUnsentItems} from '../../../src/store/outbox/outbox.selectors';
@@ -83,6 +86,24 @@ describe('a queued command', () => {
     await phone.waitForState(state => selectUnsentItems(state).length === 1);
 
     expect(await readServerStateId()).toBe('damaged');
+  });
+
+  it('does not continue its uploads on a connection that was replaced', async () => {
+    const {backend} = phone.getServices();
+    const {callFunction} = backend;
+    const uploads = [];
+    jest.spyOn(backend, 'callFunction').mockImplementation((name, request) => {
+      const response = callFunction(name, request);
+      if (name === 'uploadPhoto' && uploads.push(response) === 1) {
+        phone.dispatch(listenerRestartRequested());
+      }
+      return response;
+    });
+
+    await enqueueDamageReport(phone, vehicle, 3);
+    await phone.waitUntilSent();
+
+    expect(uploads).toHaveLength(1 + 3);
   });
 
   it('is not refused by a captive portal that answers 403', async () => {
