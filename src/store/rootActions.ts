@@ -19,9 +19,9 @@ export const sessionEnded = createAction<RefreshRefusalReason | null>(
   'root/sessionEnded',
 );
 
-/** `depotId` is null for a branch without depots. */
+/** `depotId` is null for a branch without depots, and both IDs when no branch remains. */
 export const depotOpened = createAction<{
-  branchId: string;
+  branchId: string | null;
   depotId: string | null;
   storedSlices: StoredSlices;
 }>('root/depotOpened');

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../domain/time';
 import {repeatWithDelay} from '../../services/clock/repeatWithDelay';
 import {selectOnlineSession} from '../connection/connection.selectors';
+import {eraseInaccessibleMirrors} from '../persistence/persistence.thunks';
 import type {StoreListener} from '../store.types';
 import {combineUnsubscribes, watchState} from '../watchState';
 import {reconcileActiveDepot, refreshDirectory} from './directory.thunks';
@@ -18,6 +19,9 @@ export const startDirectorySync: StoreListener = (store, {clock}) =>
     watchState(
       store,
       ({directory}) => directory.isLoaded && directory,
-      () => store.dispatch(reconcileActiveDepot()),
+      () => {
+        store.dispatch(reconcileActiveDepot());
+        store.dispatch(eraseInaccessibleMirrors());
+      },
     ),
   );

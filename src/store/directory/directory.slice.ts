@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Directory} from '../../services/firebase/backend.types';
 import {depotOpened} from '../rootActions';
+import {claimsChanged} from '../session/session.slice';
 
 export interface DirectoryState extends Directory {
   isLoaded: boolean;
@@ -35,10 +36,21 @@ export const directorySlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(depotOpened, (state, {payload}) => {
-      state.activeBranchId = payload.branchId;
-      state.activeDepotId = payload.depotId;
-    }),
+    builder
+      .addCase(depotOpened, (state, {payload}) => {
+        state.activeBranchId = payload.branchId;
+        state.activeDepotId = payload.depotId;
+      })
+      // The connection may end before the directory is loaded again.
+      .addCase(claimsChanged, (state, {payload}) => {
+        const isGranted = (branchId: string) =>
+          payload.branchIds.includes(branchId);
+        state.branches = state.branches.filter(({id}) => isGranted(id));
+        state.depots = state.depots.filter(({branchId}) => isGranted(branchId));
+        state.operators = state.operators.filter(({branchIds}) =>
+          branchIds.some(isGranted),
+        );
+      }),
 });
 
 export const {directoryLoaded} = directorySlice.actions;

@@ -15,7 +15,7 @@ import {
 import {directoryLoaded} from './directory.slice';
 
 function openDepot(
-  branchId: string,
+  branchId: string | null,
   depotId: string | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
@@ -27,10 +27,17 @@ function openDepot(
     const {activeBranchId, activeDepotId} = getState().directory;
     const isAlreadyOpen =
       activeBranchId === branchId && activeDepotId === depotId;
-    if (selectUserId(getState()) === userId && !isAlreadyOpen) {
-      dispatch(saveMirror());
-      dispatch(depotOpened({branchId, depotId, storedSlices}));
+    if (selectUserId(getState()) !== userId || isAlreadyOpen) {
+      return;
     }
+    if (
+      activeDepotId !== null &&
+      selectActiveDepot(getState())?.branchId !== activeBranchId
+    ) {
+      dispatch(alertRaised({kind: 'depotUnavailable'}));
+    }
+    dispatch(saveMirror());
+    dispatch(depotOpened({branchId, depotId, storedSlices}));
   };
 }
 
@@ -58,7 +65,7 @@ export function switchBranch(branchId: string): AppThunk<Promise<void>> {
 export function reconcileActiveDepot(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const {branches, activeBranchId, activeDepotId} = state.directory;
+    const {branches, activeBranchId} = state.directory;
     const isAwaitingChoice = activeBranchId === null && branches.length > 1;
     if (
       isAwaitingChoice ||
@@ -71,13 +78,7 @@ export function reconcileActiveDepot(): AppThunk {
       selectActiveBranch(state) ??
       branches.find(({id}) => id === defaultBranchId) ??
       branches[0];
-    if (!branch) {
-      return;
-    }
-    dispatch(switchBranch(branch.id));
-    if (activeDepotId !== null) {
-      dispatch(alertRaised({kind: 'depotUnavailable'}));
-    }
+    dispatch(branch ? switchBranch(branch.id) : openDepot(null, null));
   };
 }
 

@@ -9,11 +9,15 @@ import {
 import {isTaskOpen} from '../../domain/task';
 import {alertRaised} from '../alerts/alerts.slice';
 import {getServerTimeMs} from '../connection/connection.thunks';
-import {deleteOutboxItems, saveOutbox} from '../persistence/persistence.thunks';
+import {
+  deleteOutboxItems,
+  removeOutboxEntries,
+  saveOutbox,
+} from '../persistence/persistence.thunks';
 import {selectUserId} from '../session/session.slice';
 import type {AppThunk} from '../store.types';
 import {selectOutboxItem} from './outbox.selectors';
-import {itemsAdded, itemsRemoved, itemsUpdated} from './outbox.slice';
+import {itemsAdded, itemsUpdated} from './outbox.slice';
 
 const PENDING: Delivery = {status: 'pending', attemptCount: 0};
 
@@ -60,7 +64,8 @@ export function enqueueCommands(
     if (isSaved) {
       dispatch(itemsUpdated({commandIds, changes: {delivery: PENDING}}));
     } else {
-      dispatch(itemsRemoved(commandIds));
+      // A save that was queued after the failed one may still write the items.
+      dispatch(removeOutboxEntries(userId, commandIds));
       dispatch(alertRaised({kind: 'saveFailed'}));
     }
     return isSaved;

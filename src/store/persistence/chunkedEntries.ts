@@ -1,24 +1,27 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {isRecord} from '../../domain/documents/fields';
-import type {Task} from '../../domain/task';
 import {CHUNK_COUNT, getChunkIndex} from '../fleet/fleet.slice';
 import type {StoredSlices} from '../rootActions';
 import type {RootState} from '../store.types';
 import type {JsonEntries} from './jsonStorage';
 
-type CollectionName = 'vehicles' | 'tasks';
+type CollectionName = 'reports' | 'tasks' | 'vehicles';
 
-/** The same tasks give the same object, which storage does not write again. */
-const buildTaskChunk = weakMapMemoize((...tasks: Task[]) =>
-  Object.fromEntries(tasks.map(task => [task.id, task])),
+interface Entity {
+  id: string;
+}
+
+/** The same entities give the same object, which storage does not write again. */
+const buildChunk = weakMapMemoize((...entities: Entity[]) =>
+  Object.fromEntries(entities.map(entity => [entity.id, entity])),
 );
 
-const buildTaskChunks = weakMapMemoize((tasksById: Record<string, Task>) => {
-  const groups = Array.from({length: CHUNK_COUNT}, (): Task[] => []);
-  for (const task of Object.values(tasksById)) {
-    groups[getChunkIndex(task.id)]?.push(task);
+const buildChunks = weakMapMemoize((entitiesById: Record<string, Entity>) => {
+  const groups = Array.from({length: CHUNK_COUNT}, (): Entity[] => []);
+  for (const entity of Object.values(entitiesById)) {
+    groups[getChunkIndex(entity.id)]?.push(entity);
   }
-  return groups.map(tasks => buildTaskChunk(...tasks));
+  return groups.map(entities => buildChunk(...entities));
 });
 
 function buildChunkEntries(
@@ -30,38 +33,45 @@ function buildChunkEntries(
   );
 }
 
-/** Returns null unless every chunk is intact. */
-function readChunks(name: CollectionName, entries: JsonEntries) {
-  const chunks = Array.from(
-    {length: CHUNK_COUNT},
-    (_value, index) => entries[`${name}/${index}`],
-  );
-  return chunks.every(isRecord) ? chunks : null;
-}
-
 /** Splits the slices that grow with the depot, because Android cannot read an entry over 2 MB. */
 export function splitChunkedSlices({
+  damage: {reportsById, ...damage},
   fleet: {chunks, ...fleet},
   tasks: {tasksById, ...tasks},
-}: Pick<RootState, 'fleet' | 'tasks'>): JsonEntries {
+}: Pick<RootState, 'damage' | 'fleet' | 'tasks'>): JsonEntries {
   return {
+    damage,
     fleet,
     tasks,
+    ...buildChunkEntries('reports', buildChunks(reportsById)),
     ...buildChunkEntries('vehicles', chunks),
-    ...buildChunkEntries('tasks', buildTaskChunks(tasksById)),
+    ...buildChunkEntries('tasks', buildChunks(tasksById)),
   };
 }
 
 /** A slice with a missing or corrupt entry is undefined. */
 export function joinChunkedSlices(entries: JsonEntries): StoredSlices {
-  const {fleet, tasks} = entries;
-  const chunks = readChunks('vehicles', entries);
-  const taskChunks = readChunks('tasks', entries);
+  function joinSlice(
+    otherFields: unknown,
+    name: CollectionName,
+    joinChunks: (chunks: object[]) => object,
+  ) {
+    const chunks = Array.from(
+      {length: CHUNK_COUNT},
+      (_value, index) => entries[`${name}/${index}`],
+    );
+    return isRecord(otherFields) && chunks.every(isRecord)
+      ? {...otherFields, ...joinChunks(chunks)}
+      : undefined;
+  }
+
   return {
-    fleet: isRecord(fleet) && chunks ? {...fleet, chunks} : undefined,
-    tasks:
-      isRecord(tasks) && taskChunks
-        ? {...tasks, tasksById: Object.assign({}, ...taskChunks)}
-        : undefined,
+    damage: joinSlice(entries.damage, 'reports', chunks => ({
+      reportsById: Object.assign({}, ...chunks),
+    })),
+    fleet: joinSlice(entries.fleet, 'vehicles', chunks => ({chunks})),
+    tasks: joinSlice(entries.tasks, 'tasks', chunks => ({
+      tasksById: Object.assign({}, ...chunks),
+    })),
   };
 }

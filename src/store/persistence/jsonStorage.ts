@@ -9,8 +9,9 @@ export interface JsonStorage {
   readEntries(prefix: string): Promise<JsonEntries>;
   /** Writes, in one transaction, the values whose identity changed. */
   writeEntries(prefix: string, entries: JsonEntries): Promise<void>;
-  /** Removes the entries `names`, or every entry under `prefix`. */
-  removeEntries(prefix: string, names?: string[]): Promise<void>;
+  removeEntries(prefix: string, names: string[]): Promise<void>;
+  /** Removes every entry under `prefix` that is not under one of `retainedPrefixes`. */
+  removePrefix(prefix: string, retainedPrefixes?: string[]): Promise<void>;
 }
 
 export function createJsonStorage({
@@ -35,6 +36,13 @@ export function createJsonStorage({
     storedValuesByKey.get(key)?.has(Object(value));
   const listKeys = async (prefix: string) =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+  async function removeKeys(keys: string[]) {
+    if (keys.length > 0) {
+      keys.forEach(key => storedValuesByKey.delete(key));
+      await storage.removeMany(keys);
+    }
+  }
 
   function parseValue(key: string, json: string | null): unknown {
     try {
@@ -82,11 +90,15 @@ export function createJsonStorage({
       }),
 
     removeEntries: (prefix, names) =>
-      enqueueOperation(async () => {
-        const keys =
-          names?.map(name => prefix + name) ?? (await listKeys(prefix));
-        keys.forEach(key => storedValuesByKey.delete(key));
-        await storage.removeMany(keys);
-      }),
+      enqueueOperation(() => removeKeys(names.map(name => prefix + name))),
+
+    removePrefix: (prefix, retainedPrefixes = []) =>
+      enqueueOperation(async () =>
+        removeKeys(
+          (await listKeys(prefix)).filter(
+            key => !retainedPrefixes.some(retained => key.startsWith(retained)),
+          ),
+        ),
+      ),
   };
 }

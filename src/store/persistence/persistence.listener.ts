@@ -32,7 +32,7 @@ const SAVE_SCHEDULES: SaveSchedule[] = [
     save: saveUserData,
   },
   {
-    sliceNames: ['fleet', 'tasks', 'outbox', ...MIRROR_SLICE_NAMES],
+    sliceNames: ['damage', 'fleet', 'tasks', 'outbox', ...MIRROR_SLICE_NAMES],
     delayMs: MIRROR_SAVE_DELAY_MS,
     save: saveMirror,
   },

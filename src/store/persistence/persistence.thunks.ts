@@ -1,5 +1,8 @@
 import {getCommandPhotos, type OutboxItem} from '../../domain/outbox';
-import {selectActiveDepotId} from '../directory/directory.selectors';
+import {
+  selectActiveDepotId,
+  selectDepots,
+} from '../directory/directory.selectors';
 import {itemsRemoved} from '../outbox/outbox.slice';
 import {selectOperator, selectUserId} from '../session/session.slice';
 import type {AppThunk} from '../store.types';
@@ -74,26 +77,34 @@ export function saveUserData(): AppThunk<Promise<boolean>> {
   };
 }
 
+/** Removes the items from the store and the disk. Their photos remain. */
+export function removeOutboxEntries(
+  userId: string,
+  commandIds: string[],
+): AppThunk<Promise<boolean>> {
+  return (dispatch, _getState, {jsonStorage}) => {
+    dispatch(itemsRemoved(commandIds));
+    return dispatch(
+      awaitWrites([
+        jsonStorage.removeEntries(getOutboxPrefix(userId), commandIds),
+      ]),
+    );
+  };
+}
+
 /** Removes `items` from the store and the disk, together with their photos. */
 export function deleteOutboxItems(
   items: OutboxItem[],
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {jsonStorage, photoFiles}) => {
+  return async (dispatch, _getState, {photoFiles}) => {
     const userId = items[0]?.command.userId;
     if (!userId) {
       return;
     }
-    const commandIds = items.map(item => item.command.id);
-    dispatch(itemsRemoved(commandIds));
     // An alert about these items reaches the disk before they leave it.
     dispatch(saveUserData());
-    if (
-      await dispatch(
-        awaitWrites([
-          jsonStorage.removeEntries(getOutboxPrefix(userId), commandIds),
-        ]),
-      )
-    ) {
+    const commandIds = items.map(item => item.command.id);
+    if (await dispatch(removeOutboxEntries(userId, commandIds))) {
       const photos = items.flatMap(item => getCommandPhotos(item.command));
       await dispatch(
         awaitWrites(
@@ -136,6 +147,24 @@ export function saveMirror(): AppThunk<Promise<void>> {
   };
 }
 
+/** Erases the mirror of each depot that was deleted or whose branch the user left. */
+export function eraseInaccessibleMirrors(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {jsonStorage}) => {
+    const userId = selectUserId(getState());
+    if (!userId) {
+      return;
+    }
+    const retainedPrefixes = selectDepots(getState()).map(({id}) =>
+      getMirrorPrefix(userId, id),
+    );
+    await dispatch(
+      awaitWrites([
+        jsonStorage.removePrefix(getAllMirrorsPrefix(userId), retainedPrefixes),
+      ]),
+    );
+  };
+}
+
 /** Erases the session and everything that was copied from the server. */
 export function eraseCachedData(userId: string): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, {jsonStorage}) =>
@@ -143,7 +172,7 @@ export function eraseCachedData(userId: string): AppThunk<Promise<boolean>> {
       awaitWrites([
         jsonStorage.removeEntries(DEVICE_PREFIX, [OPERATOR_ENTRY_NAME]),
         jsonStorage.removeEntries(getUserSlicesPrefix(userId), ['directory']),
-        jsonStorage.removeEntries(getAllMirrorsPrefix(userId)),
+        jsonStorage.removePrefix(getAllMirrorsPrefix(userId)),
       ]),
     );
 }

@@ -1,6 +1,6 @@
 import {isRecord, readString} from '../../domain/documents/fields';
 import type {Operator} from '../../domain/organization';
-import type {OutboxItem} from '../../domain/outbox';
+import type {Delivery, OutboxItem} from '../../domain/outbox';
 import type {StoredSlices} from '../rootActions';
 import type {StoreServices} from '../store.types';
 import {joinChunkedSlices} from './chunkedEntries';
@@ -45,19 +45,30 @@ export async function readMirrorSlices(
   };
 }
 
+function restoreDelivery(delivery: Delivery, deviceTimeMs: number): Delivery {
+  switch (delivery.status) {
+    case 'saving':
+      return {status: 'pending', attemptCount: 0};
+    case 'mirrored':
+      // The app may have ended before the mirror that held the write was saved.
+      return {status: 'acknowledged', acknowledgedAt: deviceTimeMs};
+    default:
+      return delivery;
+  }
+}
+
 async function readOutboxItems(
-  {jsonStorage}: StoreServices,
+  {clock, jsonStorage}: StoreServices,
   userId: string,
 ): Promise<OutboxItem[]> {
   const entries = await jsonStorage.readEntries(getOutboxPrefix(userId));
   const items = Object.values(entries).filter(Boolean) as OutboxItem[];
   return items
     .sort((first, second) => first.sequence - second.sequence)
-    .map(item =>
-      item.delivery.status === 'saving'
-        ? {...item, delivery: {status: 'pending', attemptCount: 0}}
-        : item,
-    );
+    .map(item => ({
+      ...item,
+      delivery: restoreDelivery(item.delivery, clock.getTimeMs()),
+    }));
 }
 
 export async function readUserSlices(

@@ -16,8 +16,8 @@ export const USER_SLICE_NAMES = [
   'taskFilters',
 ] as const;
 
-/** The mirror also holds the `fleet` and `tasks` slices, split into chunks. */
-export const MIRROR_SLICE_NAMES = ['damage', 'kpis', 'scanBatch'] as const;
+/** The mirror also holds the `damage`, `fleet` and `tasks` slices, split into chunks. */
+export const MIRROR_SLICE_NAMES = ['kpis', 'scanBatch'] as const;
 
 export function getUserSlicesPrefix(userId: string): string {
   return `${FORMAT_PREFIX}users/${userId}/slices/`;

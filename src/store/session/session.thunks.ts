@@ -1,4 +1,5 @@
 import {haveEqualClaims, type Operator} from '../../domain/organization';
+import {isUnsent} from '../../domain/outbox';
 import type {
   AuthApi,
   RefreshRefusalReason,
@@ -8,6 +9,7 @@ import {alertRaised} from '../alerts/alerts.slice';
 import {eraseLockKeys} from '../lock/lock.thunks';
 import {deleteOrphanedPhotos} from '../persistence/orphanedPhotos';
 import {
+  deleteOutboxItems,
   eraseCachedData,
   saveOutbox,
   saveUserData,
@@ -84,7 +86,7 @@ export function sendPasswordReset(
     backend.auth.sendPasswordReset(normalizeEmail(email));
 }
 
-/** Erases credentials, keys and mirrors. The outbox and drafts stay on disk. */
+/** Erases credentials, keys and mirrors. Unsent items and drafts stay on disk. */
 export function signOut(
   reason: RefreshRefusalReason | null = null,
 ): AppThunk<Promise<void>> {
@@ -93,11 +95,13 @@ export function signOut(
     if (!userId) {
       return;
     }
+    const sentItems = getState().outbox.filter(item => !isUnsent(item));
     dispatch(saveOutbox());
     dispatch(saveUserData());
     dispatch(sessionEnded(reason));
     await Promise.all([
       dispatch(eraseCachedData(userId)),
+      dispatch(deleteOutboxItems(sentItems)),
       dispatch(eraseLockKeys(userId)),
       backend.auth.signOut(),
     ]).catch(crashReporter.recordError);

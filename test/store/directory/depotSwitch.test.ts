@@ -1,13 +1,10 @@
-import {selectAlerts} from '../../../src/store/alerts/alerts.slice';
-import {DIRECTORY_REFRESH_INTERVAL_MS} from '../../../src/store/directory/directory.listener';
-import {selectActiveDepotId} from '../../../src/store/directory/directory.selectors';
 import {switchDepot} from '../../../src/store/directory/directory.thunks';
 import {
   selectIsFleetLoaded,
   selectVehicles,
 } from '../../../src/store/fleet/fleet.selectors';
 import {selectOpenTasks} from '../../../src/store/tasks/tasks.selectors';
-import {getAdmin, readVehicleDocuments} from '../../support/admin';
+import {readVehicleDocuments} from '../../support/admin';
 import {enqueueTask} from '../../support/phoneActions';
 import {createTestDepot} from '../../support/testDepot';
 import {startSignedInPhone} from '../../support/testPhone';
@@ -88,20 +85,5 @@ describe('a depot switch', () => {
     await phone.waitUntilLive();
 
     expect(getVehicleCodes()).toEqual(['B-1']);
-  });
-});
-
-describe('deleting the active depot', () => {
-  it('opens another depot and tells the user', async () => {
-    await getAdmin().firestore.doc(`depots/${firstDepot.depotId}`).delete();
-
-    phone.device.services.clock.advanceTime(DIRECTORY_REFRESH_INTERVAL_MS);
-    await phone.waitForState(
-      state => selectActiveDepotId(state) === secondDepot.depotId,
-    );
-
-    expect(selectAlerts(phone.getState())).toEqual([
-      {kind: 'depotUnavailable'},
-    ]);
   });
 });

@@ -1,4 +1,5 @@
 import {MAX_NOTE_LENGTH} from '../../../src/domain/limits';
+import {unresolvedReportsReceived} from '../../../src/store/damage/damage.slice';
 import {fleetLoaded} from '../../../src/store/fleet/fleet.slice';
 import {
   joinChunkedSlices,
@@ -6,18 +7,26 @@ import {
 } from '../../../src/store/persistence/chunkedEntries';
 import {rootReducer} from '../../../src/store/rootReducer';
 import {openTasksReceived} from '../../../src/store/tasks/tasks.slice';
-import {buildTask, buildVehicle} from '../../support/builders';
+import {
+  buildDamageReport,
+  buildTask,
+  buildVehicle,
+} from '../../support/builders';
 
 const vehicles = Array.from({length: 10_000}, () => buildVehicle());
 const tasks = Array.from({length: 2000}, () =>
   buildTask({note: 'x'.repeat(MAX_NOTE_LENGTH)}),
 );
+const reports = Array.from({length: 2000}, () =>
+  buildDamageReport({notes: 'x'.repeat(MAX_NOTE_LENGTH)}),
+);
 const state = [
+  unresolvedReportsReceived({reports, subscribedAt: 1}),
   fleetLoaded({vehicles, cursorMs: 1}),
   openTasksReceived({tasks, subscribedAt: 1}),
 ].reduce(rootReducer, undefined);
 
-describe('the mirror of 10,000 vehicles and 2,000 tasks', () => {
+describe('the mirror of 10,000 vehicles, 2,000 tasks and 2,000 reports', () => {
   const entries = splitChunkedSlices(state);
 
   it('has no entry over 200 kB', () => {
@@ -30,6 +39,7 @@ describe('the mirror of 10,000 vehicles and 2,000 tasks', () => {
 
   it('is restored from its entries', () => {
     expect(joinChunkedSlices(entries)).toEqual({
+      damage: state.damage,
       fleet: state.fleet,
       tasks: state.tasks,
     });

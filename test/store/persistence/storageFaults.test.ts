@@ -33,6 +33,21 @@ describe('a full disk', () => {
     );
   });
 
+  it('never sends the action, although the next save succeeds', async () => {
+    jest
+      .spyOn(phone.device.services.storage, 'setMany')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await Promise.all([
+      enqueueStateChange(phone, vehicle, 'in_transit'),
+      phone.flushStorage(),
+    ]);
+    await phone.flushStorage();
+    await phone.restart();
+
+    expect(phone.getState().outbox).toEqual([]);
+  });
+
   it('does not prevent a later action once space is free', async () => {
     phone.device.isDiskFull.set(true);
     await enqueueStateChange(phone, vehicle, 'in_transit');
@@ -86,6 +101,31 @@ describe('a restart', () => {
     await phone.dispatch(restoreSession());
 
     expect(selectUnsentCount(phone.getState())).toBe(1);
+  });
+
+  it('shows a delivered write although the mirror was not saved', async () => {
+    phone.reconnect();
+    await enqueueStateChange(phone, vehicle, 'in_transit');
+    const {storage} = phone.device.services;
+    const {setMany} = storage;
+    jest
+      .spyOn(storage, 'setMany')
+      .mockImplementation(entries =>
+        Object.keys(entries).some(key => key.includes('/mirrors/'))
+          ? Promise.reject(new Error('SQLITE_FULL'))
+          : setMany(entries),
+      );
+    await phone.waitForState(
+      ({outbox}) => outbox[0].delivery.status === 'mirrored',
+    );
+    await phone.flushStorage();
+    phone.disconnect();
+
+    await phone.restart();
+
+    expect(selectVehicle(phone.getState(), vehicle.id).stateId).toBe(
+      'in_transit',
+    );
   });
 
   it('keeps an alert that the user has not seen', async () => {

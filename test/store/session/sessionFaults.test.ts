@@ -61,6 +61,22 @@ describe('a token refresh', () => {
     },
   );
 
+  it.each([
+    ['TOKEN_EXPIRED', 'signedOut', 400],
+    ['UNAVAILABLE', 'signedIn', 503],
+  ])(
+    'answered with %s leaves the user %s',
+    async (status, expectedStatus, statusCode) => {
+      phone.network.setFaultRule(
+        url => isAuthRequest(url) && {statusCode, status},
+      );
+
+      await phone.dispatch(refreshSession());
+
+      expect(selectSessionStatus(phone.getState())).toBe(expectedStatus);
+    },
+  );
+
   it('follows a 401 silently, and the write is then applied', async () => {
     const hasRefreshed = () =>
       phone.network.requestUrls.some(url => url.includes('securetoken'));

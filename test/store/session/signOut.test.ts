@@ -86,3 +86,21 @@ describe('after signing out with an unsent report', () => {
     expect(selectSessionStatus(phone.getState())).toBe('signedOut');
   });
 });
+
+describe('signing out after a report was sent', () => {
+  it('erases the report and its photo', async () => {
+    depot = await createTestDepot();
+    vehicle = await depot.addVehicle();
+    phone = await startSignedInPhone(await depot.addUser());
+    const {photoFiles, storage} = phone.device.services;
+    await enqueueDamageReport(phone, vehicle);
+    await phone.waitUntilSent();
+
+    await phone.dispatch(signOut());
+
+    expect(await storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining('/outbox/'),
+    );
+    expect(photoFiles.durableFiles.size).toBe(0);
+  });
+});
