@@ -35,6 +35,8 @@ export type TaskAction =
       note: string;
       photo: LocalPhoto | null;
       inspection: InspectionResult[] | null;
+      /** The report that this completion repairs. */
+      damageReportId: string | null;
     }
   | {type: 'release'; reason: ReleaseReason}
   | {type: 'assign'; assigneeId: string | null}

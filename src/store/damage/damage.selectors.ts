@@ -1,7 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {TaskUpdateCommand} from '../../domain/command';
 import {
   sortReportsByUrgency,
   type DamageReport,
+  type ReportStatus,
 } from '../../domain/damageReport';
 import {
   buildReportFromCommand,
@@ -11,45 +13,53 @@ import {groupByVehicleId} from '../../domain/groupByVehicleId';
 import {selectActiveBranchId} from '../directory/directory.selectors';
 import {createOverlaySelector} from '../outbox/outbox.selectors';
 import type {RootState} from '../store.types';
-import {selectTasksById} from '../tasks/tasks.selectors';
 
 const NO_REPORTS: DamageReport[] = [];
+
+function getRepairedReportId({payload: {action}}: TaskUpdateCommand) {
+  return action.type === 'complete' ? action.damageReportId : null;
+}
 
 /** The mirror with the user's reports, reviews and completed repairs applied. */
 export const selectReportsById = createSelector(
   [
     (state: RootState) => state.damage.reportsById,
-    createOverlaySelector('damageReport', 'damageReview'),
-    selectTasksById,
+    createOverlaySelector('damageReport', 'damageReview', 'taskUpdate'),
     selectActiveBranchId,
   ],
-  (mirroredReportsById, commands, tasksById, branchId) => {
+  (mirroredReportsById, commands, branchId) => {
     const reportsById = {...mirroredReportsById};
+
+    function updateReport(
+      reportId: string | null,
+      requiredStatus: ReportStatus,
+      changes: Partial<DamageReport>,
+    ) {
+      const report = reportId ? reportsById[reportId] : undefined;
+      if (report?.status === requiredStatus) {
+        reportsById[report.id] = {...report, ...changes};
+      }
+    }
+
     for (const command of commands.filter(
       ({target}) => target.branchId === branchId,
     )) {
-      if (command.kind === 'damageReport') {
-        reportsById[command.id] ??= buildReportFromCommand(command);
-        continue;
-      }
-      const report = reportsById[command.payload.reportId];
-      if (report?.status === 'pending') {
-        reportsById[report.id] = {...report, ...getReviewChanges(command)};
-      }
-    }
-    for (const {status, damageReportId, completedAt} of Object.values(
-      tasksById,
-    )) {
-      const report =
-        status === 'completed' && damageReportId
-          ? reportsById[damageReportId]
-          : undefined;
-      if (report?.status === 'approved') {
-        reportsById[report.id] = {
-          ...report,
-          repairedAt: completedAt,
-          isResolved: true,
-        };
+      switch (command.kind) {
+        case 'damageReport':
+          reportsById[command.id] ??= buildReportFromCommand(command);
+          break;
+        case 'damageReview':
+          updateReport(
+            command.payload.reportId,
+            'pending',
+            getReviewChanges(command),
+          );
+          break;
+        case 'taskUpdate':
+          updateReport(getRepairedReportId(command), 'approved', {
+            repairedAt: command.createdAt,
+            isResolved: true,
+          });
       }
     }
     return reportsById;

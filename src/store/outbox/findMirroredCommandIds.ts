@@ -38,11 +38,18 @@ function isCommandMirrored(
       );
     case 'taskUpdate': {
       const task = tasks.tasksById[documentId];
-      return (
+      const {action} = command.payload;
+      const isTaskMirrored =
         isNewSubscription(tasks.subscribedAt) ||
         !task ||
-        task.mutationIds.includes(command.id)
-      );
+        task.mutationIds.includes(command.id);
+      // A trigger marks the linked report as repaired after the task's own write.
+      const reportId = action.type === 'complete' && action.damageReportId;
+      const isRepairMirrored =
+        !reportId ||
+        isNewSubscription(damage.subscribedAt) ||
+        damage.reportsById[reportId]?.status !== 'approved';
+      return isTaskMirrored && isRepairMirrored;
     }
     case 'damageReport':
       return (

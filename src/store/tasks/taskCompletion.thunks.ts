@@ -7,6 +7,7 @@ import {
   selectCompletionDraft,
   type CompletionDraft,
 } from './taskDrafts.slice';
+import {selectTask} from './tasks.selectors';
 import {updateTask} from './tasks.thunks';
 
 export function editCompletionDraft(
@@ -39,6 +40,7 @@ export function completeTask(
         note: note.trim(),
         photo,
         inspection,
+        damageReportId: selectTask(getState(), taskId)?.damageReportId ?? null,
       }),
     );
     if (!isSaved) {

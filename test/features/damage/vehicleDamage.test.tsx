@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {submitDamageDraft} from '../../../src/store/damage/damage.thunks';
 import {selectTask} from '../../../src/store/tasks/tasks.selectors';
-import {updateTask} from '../../../src/store/tasks/tasks.thunks';
+import {completeTask} from '../../../src/store/tasks/taskCompletion.thunks';
 import {readVehicleDocuments} from '../../support/admin';
 import {BASE_TIME_MS} from '../../support/builders';
 import {saveDamageDraft} from '../../support/damageDrafts';
@@ -30,16 +30,6 @@ async function addRepairTask() {
   await phone.waitForState(state => selectTask(state, task.id));
   return task;
 }
-
-const completeTask = (targetPhone, task) =>
-  targetPhone.dispatch(
-    updateTask(task.id, {
-      type: 'complete',
-      note: '',
-      photo: null,
-      inspection: null,
-    }),
-  );
 
 describe('the Damage tab', () => {
   it('says that a vehicle has no damage', async () => {
@@ -84,7 +74,7 @@ describe('the Damage tab', () => {
     await openDamageTab('SC-1042');
     await screen.findByText('Approved');
 
-    await completeTask(colleaguePhone, task);
+    await colleaguePhone.dispatch(completeTask(task.id));
 
     expect(await screen.findByText('Repaired')).toBeOnTheScreen();
     expect(screen.getByText('No unrepaired damage')).toBeOnTheScreen();
@@ -96,7 +86,7 @@ describe('the Damage tab', () => {
     await screen.findByText('Approved');
     phone.disconnect();
 
-    await completeTask(phone, task);
+    await phone.dispatch(completeTask(task.id));
 
     expect(await screen.findByText('Repaired')).toBeOnTheScreen();
   });
