@@ -159,8 +159,8 @@ const VEHICLE_TYPE_TABLE = {
     ],
     hotspots: {
       front: [294, 90],
-      left_side: [132, 30],
-      right_side: [132, 150],
+      left_side: [132, 35],
+      right_side: [132, 145],
       rear: [22, 90],
       glass: [206, 90],
       roof: [92, 90],

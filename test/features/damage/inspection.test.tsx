@@ -28,7 +28,7 @@ beforeEach(async () => {
   await openVehiclePreview('SC-1042');
 });
 
-const passItem = name => pressControl('checkbox', `${name}: in order`);
+const passItem = name => pressControl('checkbox', `${name}: OK`);
 
 describe('an inspection', () => {
   it('is completed offline, with a failed item linked to its report', async () => {
@@ -61,7 +61,8 @@ describe('an inspection', () => {
 
     await passItem('Brakes');
 
-    expect(screen.getByRole('button', {name: '6 items left'})).toBeDisabled();
+    expect(screen.getByText('6 items left')).toBeOnTheScreen();
+    expect(screen.queryByText('Complete inspection')).not.toBeOnTheScreen();
   });
 
   it('keeps its progress across a restart', async () => {
@@ -74,7 +75,7 @@ describe('an inspection', () => {
     await pressButton('Continue inspection');
 
     expect(
-      await screen.findByRole('checkbox', {name: 'Tyres: in order'}),
+      await screen.findByRole('checkbox', {name: 'Tyres: OK'}),
     ).toBeChecked();
   });
 
@@ -96,11 +97,9 @@ describe('an inspection', () => {
     await pressButton('It is the same damage');
 
     await passItem('Deck');
-    await pressButton('Mark as in order');
+    await pressButton('Mark as OK');
 
-    expect(
-      screen.getByRole('checkbox', {name: 'Deck: in order'}),
-    ).toBeChecked();
+    expect(screen.getByRole('checkbox', {name: 'Deck: OK'})).toBeChecked();
   });
 
   it('says that its task was cancelled meanwhile', async () => {

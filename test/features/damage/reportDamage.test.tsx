@@ -79,6 +79,17 @@ describe('the report form', () => {
     expect(phone.getState().outbox).toEqual([]);
   });
 
+  it('refuses notes over 1,000 characters', async () => {
+    const phone = await openValidDraft();
+    await enterText('Notes', 'x'.repeat(1001));
+
+    await pressButton('Submit report');
+    await screen.findByRole('button', {name: 'Submit report', disabled: false});
+
+    expect(screen.getByText('Too long. Remove 1 character.')).toBeOnTheScreen();
+    expect(phone.getState().outbox).toEqual([]);
+  });
+
   it('creates one report on a double tap', async () => {
     const phone = await openValidDraft();
     const button = screen.getByRole('button', {name: 'Submit report'});

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton, renderSignedInApp} from '../../support/renderApp';
 import {getOpenTaskIds} from '../../support/taskFixtures';
-import {createTestDepot} from '../../support/testDepot';
+import {createTestDepot, writeServerDocument} from '../../support/testDepot';
 import {openVehiclePreview} from '../../support/vehicleScreens';
 
 let depot, vehicle;
@@ -32,6 +32,19 @@ describe('the task in the vehicle preview', () => {
     await pressButton('Complete');
 
     expect(getOpenTaskIds(phone)).toEqual([nextTask.id]);
+  });
+
+  it('shows a conflict instead of offering Complete again', async () => {
+    const task = await depot.addTask(vehicle);
+    const phone = await renderPreview();
+    phone.disconnect();
+    await pressButton('Complete');
+    await writeServerDocument(`tasks/${task.id}`, {priority: 'high'});
+
+    phone.reconnect();
+
+    expect(await screen.findByText('High · Conflict')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Complete'})).toBeNull();
   });
 
   it('names the colleague who has it instead of offering Complete', async () => {

@@ -34,6 +34,12 @@ const openTask = () => pressButton(/^[\w ]+, SC-1042, /);
 const addColleague = () => depot.addUser({displayName: 'Luis Herrera'});
 const queryButton = name => screen.queryByRole('button', {name});
 
+async function addCompletionPhoto() {
+  await addSourcePhoto(phone.device);
+  await pressButton('Gallery');
+  return phone.waitForState(state => selectTaskDraftPhotos(state)[0]);
+}
+
 async function readSyncedTask() {
   await phone.waitUntilSent();
   return readServerDocument(`tasks/${task.id}`);
@@ -43,11 +49,7 @@ describe('task detail', () => {
   it('completes with a note and a photo that survived a restart', async () => {
     await renderDetail();
     await enterText('Completion note', 'Wiped the deck');
-    await addSourcePhoto(phone.device);
-    await pressButton('Gallery');
-    const photo = await phone.waitForState(
-      state => selectTaskDraftPhotos(state)[0],
-    );
+    const photo = await addCompletionPhoto();
     await phone.flushStorage();
     await phone.restart();
     await pressTab(/^Tasks/);
@@ -138,6 +140,29 @@ describe('task detail', () => {
     expect(screen.getByText('Wiped the deck')).toBeVisible();
   });
 
+  it('keeps an added photo viewable when the task is cancelled', async () => {
+    await renderDetail();
+    await addCompletionPhoto();
+
+    await writeServerDocument(`tasks/${task.id}`, {status: 'cancelled'});
+
+    expect(await screen.findByText('Your photo, not sent')).toBeVisible();
+    expect(queryButton('Open photo 1 of 1')).toBeVisible();
+  });
+
+  it('does not label a draft as unsent when the task was completed with it', async () => {
+    await renderDetail();
+    await enterText('Completion note', 'Wiped the deck ');
+
+    await writeServerDocument(`tasks/${task.id}`, {
+      status: 'completed',
+      completionNote: 'Wiped the deck',
+    });
+    await screen.findByText('Completed by');
+
+    expect(screen.queryByText('Your note, not sent')).toBeNull();
+  });
+
   it('centres the map on the vehicle', async () => {
     await depot.addVehicle({code: 'SC-2000', position: getPositionNorth(3000)});
     await renderDetail();
@@ -160,14 +185,14 @@ describe('task detail', () => {
   });
 
   it.each([
-    ['battery_swap', 'scooter', ['Start', 'Complete', 'Start swap']],
+    ['battery_swap', 'scooter', ['Mark as started', 'Complete', 'Start swap']],
     ['battery_swap', 'car', ['Start', 'Complete']],
-    ['inspection', 'moped', ['Start', 'Start inspection']],
+    ['inspection', 'moped', ['Mark as started', 'Start inspection']],
   ])('for %s on a %s offers %j', async (category, type, expectedLabels) => {
     await renderDetail({category, vehicleFields: {type}});
 
     const buttons = await screen.findAllByRole('button', {
-      name: /^(Start|Complete)/,
+      name: /^(Start|Mark|Complete)/,
     });
 
     expect(buttons.map(button => button.props.accessibilityLabel)).toEqual(

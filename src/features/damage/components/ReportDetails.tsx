@@ -25,6 +25,8 @@ export function ReportDetails({report, children}: ReportDetailsProps) {
   const windowHeight = useWindowDimensions().height;
   const {repairTask, isRepairTaskQueued, openRepairTask, openVehicle} =
     useReportActions(report);
+  const repairStatus =
+    report.repairedAt === null ? repairTask?.status : 'completed';
 
   return (
     <>
@@ -57,7 +59,7 @@ export function ReportDetails({report, children}: ReportDetailsProps) {
           <LinkCard
             icon={TASK_CATEGORY_ICONS.repair}
             title={t('damage.detail.repairTask')}
-            subtitle={repairTask && t(`domain.taskStatus.${repairTask.status}`)}
+            subtitle={repairStatus && t(`domain.taskStatus.${repairStatus}`)}
             onPress={openRepairTask}
           />
         )}

@@ -2,15 +2,13 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReviewDecision} from '../../../domain/damageReport';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../../shared/hooks/useDoubleTapGuard';
 import type {RootScreenProps} from '../../../shared/navigation.types';
 import {useToast} from '../../../shared/toast/useToast';
 import {reviewDamageReport} from '../../../store/damage/damage.thunks';
 import {useAppDispatch} from '../../../store/hooks';
 import {useDamageReport} from './useDamageReport';
 import {useReviewQueue} from './useReviewQueue';
-
-/** The second tap of a double tap must not decide the report that the first tap opened. */
-const DOUBLE_TAP_TIMEOUT_MS = 700;
 
 export function useDamageReview({
   navigation,
@@ -28,9 +26,10 @@ export function useDamageReview({
   const nextReport =
     reports[index + 1] ?? reports.find(({id}) => id !== reportId);
 
+  // The second tap of a double tap must not decide the report that the first tap opened.
   useEffect(() => {
     if (phase === 'opening') {
-      return clock.startTimer(DOUBLE_TAP_TIMEOUT_MS, () => setPhase('ready'));
+      return clock.startTimer(DOUBLE_TAP_INTERVAL_MS, () => setPhase('ready'));
     }
   }, [clock, phase]);
 

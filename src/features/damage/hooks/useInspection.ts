@@ -15,6 +15,7 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectOperator} from '../../../store/session/session.slice';
 import {selectTask} from '../../../store/tasks/tasks.selectors';
+import {useCloseScreen} from '../../tasks/hooks/useCloseScreen';
 import {useCompleteTask} from '../../tasks/hooks/useCompleteTask';
 import {useVehicle} from '../../vehicles/hooks/useVehicle';
 import {useUnresolvedReports} from './useUnresolvedReports';
@@ -24,6 +25,7 @@ export function useInspection(taskId: string) {
   const {haptics} = useDependencies();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
   const completeTask = useCompleteTask();
   const operator = useAppSelector(selectOperator);
   // Keeps the checklist visible between the user's own completion and the screen closing.
@@ -87,10 +89,10 @@ export function useInspection(taskId: string) {
 
   async function completeInspection() {
     setSubmittedTask(task);
-    if (!(await completeTask(taskId, results))) {
+    if (await completeTask(taskId, results)) {
+      closeScreen();
+    } else {
       setSubmittedTask(undefined);
-    } else if (navigation.isFocused()) {
-      navigation.goBack();
     }
   }
 

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {isSevere, type Severity} from '../../../domain/damageReport';
 import type {Vehicle} from '../../../domain/vehicle';
-import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import type {RootStackParamList} from '../../../shared/navigation.types';
 import {useToast} from '../../../shared/toast/useToast';
 import {validateWithSchema} from '../../../shared/validateWithSchema';
@@ -22,6 +21,7 @@ import {
 } from '../../../store/damage/damageDrafts.slice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectIsSupervisor} from '../../../store/session/session.slice';
+import {useCloseScreen} from '../../tasks/hooks/useCloseScreen';
 import {
   SUPERVISOR_REPORT_SCHEMA,
   TECHNICIAN_REPORT_SCHEMA,
@@ -39,7 +39,7 @@ export function useReportForm(
 ) {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const isSupervisor = useAppSelector(selectIsSupervisor);
@@ -71,12 +71,6 @@ export function useReportForm(
   const {values} = form;
   const canSetDamagedState =
     isSevere(values.severity) && vehicle.stateId !== 'damaged';
-
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function submitDraft(draft: DamageDraft): Promise<void> {
     if (await dispatch(submitDamageDraft(draft))) {

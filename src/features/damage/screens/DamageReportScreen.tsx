@@ -5,8 +5,8 @@ import {Button, Screen, ScreenHeader} from '../../../shared/components';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import type {RootScreenProps} from '../../../shared/navigation.types';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {DocumentPlaceholder} from '../../tasks/components/DocumentPlaceholder';
 import {ReportDetails} from '../components/ReportDetails';
-import {ReportPlaceholder} from '../components/ReportPlaceholder';
 import {useDamageReport} from '../hooks/useDamageReport';
 import {useReportActions} from '../hooks/useReportActions';
 
@@ -26,7 +26,11 @@ export function DamageReportScreen({route}: RootScreenProps<'DamageReport'>) {
     <LoadedReport key={report.id} header={header} report={report} />
   ) : (
     <Screen header={header} banner={<OfflineBanner />}>
-      <ReportPlaceholder status={status} onRetry={retry} />
+      <DocumentPlaceholder
+        keyPrefix="damage.detail"
+        status={status}
+        onRetry={retry}
+      />
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import {
 import type {RootScreenProps} from '../../../shared/navigation.types';
 import {useOperatorName} from '../../../store/directory/useOperatorName';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
+import {DocumentPlaceholder} from '../../tasks/components/DocumentPlaceholder';
 import {PendingReview} from '../components/PendingReview';
 import {ReportDetails} from '../components/ReportDetails';
-import {ReportPlaceholder} from '../components/ReportPlaceholder';
 import {SupervisorsOnly} from '../components/SupervisorsOnly';
 import {useDamageReview} from '../hooks/useDamageReview';
 
@@ -30,7 +30,7 @@ export function DamageReviewScreen(props: RootScreenProps<'DamageReview'>) {
       subtitle={
         index >= 0
           ? t('damage.review.position', {position: index + 1, pendingCount})
-          : t('damage.review.waiting', {count: pendingCount})
+          : undefined
       }
       actions={
         hasNextReport &&
@@ -81,7 +81,11 @@ export function DamageReviewScreen(props: RootScreenProps<'DamageReview'>) {
           <ReportDetails key={report.id} report={report} />
         </>
       ) : (
-        <ReportPlaceholder status={review.status} onRetry={review.retry} />
+        <DocumentPlaceholder
+          keyPrefix="damage.detail"
+          status={review.status}
+          onRetry={review.retry}
+        />
       )}
     </Screen>
   );

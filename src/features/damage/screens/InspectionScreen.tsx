@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
+  AppText,
   Button,
   Callout,
   EmptyState,
@@ -11,13 +13,18 @@ import {
 } from '../../../shared/components';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import type {RootScreenProps} from '../../../shared/navigation.types';
+import {createStyles, RADIUS, SPACING} from '../../../theme';
 import {OfflineBanner} from '../../outbox/components/OfflineBanner';
 import {CompletionFields} from '../../tasks/components/CompletionFields';
 import {ChecklistRow} from '../components/ChecklistRow';
 import {useInspection} from '../hooks/useInspection';
 
-export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
+export function InspectionScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Inspection'>) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {taskId} = route.params;
   const inspection = useInspection(taskId);
   const [isImporting, setIsImporting] = useState(false);
@@ -31,7 +38,9 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
           tone="other"
           title={t('damage.inspection.unavailableTitle')}
           message={t('damage.inspection.unavailableMessage')}
-        />
+        >
+          <Button label={t('common.close')} onPress={navigation.goBack} />
+        </EmptyState>
       </Screen>
     );
   }
@@ -51,25 +60,32 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
           title={title}
           subtitle={`${vehicle.code} · ${t(`domain.vehicleType.${vehicle.type}`)} · ${progress}`}
         >
-          <ProgressBar
-            accessibilityLabel={progress}
-            value={answeredCount}
-            maxValue={rows.length}
-          />
+          <View style={styles.progress}>
+            <ProgressBar
+              accessibilityLabel={progress}
+              value={answeredCount}
+              maxValue={rows.length}
+            />
+          </View>
         </ScreenHeader>
       }
       banner={<OfflineBanner />}
       footer={
-        <Button
-          label={
-            remainingCount > 0
-              ? t('damage.inspection.remaining', {count: remainingCount})
-              : t('damage.inspection.complete')
-          }
-          isDisabled={remainingCount > 0 || isImporting}
-          isLoading={inspection.isCompleting}
-          onPress={inspection.completeInspection}
-        />
+        remainingCount > 0 ? (
+          <View style={styles.remaining}>
+            <AppText variant="heading" color="textSecondary" align="center">
+              {t('damage.inspection.remaining', {count: remainingCount})}
+            </AppText>
+          </View>
+        ) : (
+          <Button
+            label={t('damage.inspection.complete')}
+            icon="checkmark"
+            isDisabled={isImporting}
+            isLoading={inspection.isCompleting}
+            onPress={inspection.completeInspection}
+          />
+        )
       }
     >
       {inspection.taskNote ? (
@@ -93,3 +109,13 @@ export function InspectionScreen({route}: RootScreenProps<'Inspection'>) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(colors => ({
+  progress: {paddingVertical: SPACING.xs},
+  remaining: {
+    minHeight: 52,
+    justifyContent: 'center',
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -9,6 +9,8 @@ import {
   Touchable,
 } from '../../../shared/components';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
+import {selectIsForeground} from '../../../store/connection/connection.slice';
+import {useAppSelector} from '../../../store/hooks';
 import {createStyles, RADIUS, SPACING} from '../../../theme';
 import type {PhotoSource} from '../photos.types';
 import {MediaModal} from './MediaModal';
@@ -36,6 +38,7 @@ export function CameraModal({
   const {t} = useTranslation();
   const {PhotoCameraView} = useDependencies().views;
   const styles = useStyles();
+  const isForeground = useAppSelector(selectIsForeground);
   const camera = useRef<PhotoCameraHandle>(null);
   const lastCapture = useRef<Promise<void>>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -106,7 +109,7 @@ export function CameraModal({
       <View style={styles.viewfinder}>
         <PhotoCameraView
           ref={camera}
-          isActive
+          isActive={isForeground}
           isTorchOn={isTorchOn}
           onUnavailable={onUnavailable}
         />
@@ -116,8 +119,13 @@ export function CameraModal({
 }
 
 const useStyles = createStyles(colors => ({
-  // The photo's own aspect ratio, so that the preview is not cropped.
-  viewfinder: {width: '100%', aspectRatio: 3 / 4, marginVertical: 'auto'},
+  // Fits between the controls at the photo's own aspect ratio, so that the preview is not cropped.
+  viewfinder: {
+    height: '62%',
+    aspectRatio: 3 / 4,
+    alignSelf: 'center',
+    marginVertical: 'auto',
+  },
   controls: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xl},
   side: {flex: 1},
   lastPhoto: {

@@ -15,6 +15,8 @@ import {PhotoViewer} from './PhotoViewer';
 
 /** Downloads only the visible full-size photo and its neighbours. */
 const FULL_SIZE_WINDOW_SIZE = 3;
+/** A flick moves about one full-size photo. */
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
 interface PhotoCarouselProps {
   photoIds: string[];
@@ -35,12 +37,14 @@ export function PhotoCarousel({
   thumbnailWidth,
 }: PhotoCarouselProps) {
   const {t} = useTranslation();
-  const width = useWindowDimensions().width - SPACING.lg;
+  const contentWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const {status, sources, renewUrls, openViewer, viewerProps} =
     useViewablePhotos(photoIds);
   const [currentIndex, setCurrentIndex] = useState(0);
   const isScrolling = useRef(false);
-  const photoWidth = thumbnailWidth ?? width - SPACING.lg;
+  const photoWidth = thumbnailWidth ?? contentWidth;
+  const itemSize = photoWidth + SPACING.sm;
+  const width = thumbnailWidth ? contentWidth + SPACING.lg : itemSize;
   const photoCount = sources.length;
 
   function handleScrollEnd(index: number) {
@@ -55,8 +59,11 @@ export function PhotoCarousel({
           <Carousel
             data={sources}
             keyExtractor={source => source.id}
-            itemSize={photoWidth + SPACING.sm}
-            overscrollEnabled={!thumbnailWidth}
+            itemSize={itemSize}
+            overscrollEnabled={false}
+            // The default mode reverts a drag that ends at rest, however long it was.
+            snapMode="nearest"
+            snapMomentum={SNAP_MOMENTUM_SECONDS}
             renderWindowSize={
               thumbnailWidth ? undefined : FULL_SIZE_WINDOW_SIZE
             }

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {
-  Button,
-  Callout,
+  ConfirmDialog,
   FieldError,
   Grid,
   Icon,
@@ -16,6 +15,7 @@ import {
   TOUCH_TARGET_SIZE,
   useTheme,
 } from '../../../theme';
+import {ActionCallout} from '../../tasks/components/ActionCallout';
 import {usePhotoPicker, type PhotoPickerProps} from '../hooks/usePhotoPicker';
 import {AddPhotoTile} from './AddPhotoTile';
 import {CameraModal} from './CameraModal';
@@ -28,9 +28,15 @@ export function PhotoPicker(props: PhotoPickerProps) {
   const styles = useStyles();
   const picker = usePhotoPicker(props);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const [removalId, setRemovalId] = useState<string | null>(null);
   const {sources, isBusy} = picker;
   const canAddPhoto = sources.length < props.maxCount;
   const addTileCount = picker.isCameraDenied ? 1 : 2;
+
+  function confirmRemoval(photoId: string) {
+    setRemovalId(null);
+    picker.removePhoto(photoId);
+  }
 
   return (
     <View style={styles.picker}>
@@ -46,7 +52,7 @@ export function PhotoPicker(props: PhotoPickerProps) {
             <Touchable
               aria-label={t('photos.remove', {position: index + 1})}
               disabled={isBusy}
-              onPress={() => picker.removePhoto(source.id)}
+              onPress={() => setRemovalId(source.id)}
               style={styles.removeButton}
             >
               <View style={styles.removeDisc}>
@@ -80,18 +86,12 @@ export function PhotoPicker(props: PhotoPickerProps) {
         )}
       </Grid>
       {canAddPhoto && picker.isCameraDenied && (
-        <Callout
+        <ActionCallout
           icon={{mdi: 'camera-off-outline'}}
           tone="other"
           message={t('photos.cameraDenied')}
-          trailing={
-            <Button
-              label={t('photos.allowCamera')}
-              variant="secondary"
-              size="compact"
-              onPress={picker.allowCamera}
-            />
-          }
+          actionLabel={t('photos.allowCamera')}
+          onAction={picker.allowCamera}
         />
       )}
       {picker.isCameraOpen ? (
@@ -106,6 +106,19 @@ export function PhotoPicker(props: PhotoPickerProps) {
         />
       ) : (
         <FieldError message={picker.errorMessage} />
+      )}
+      {removalId !== null && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          icon="trash-outline"
+          title={t('photos.removal.title')}
+          message={t('photos.removal.message')}
+          confirmLabel={t('photos.removal.confirm')}
+          cancelLabel={t('photos.removal.keep')}
+          onConfirm={() => confirmRemoval(removalId)}
+          onCancel={() => setRemovalId(null)}
+        />
       )}
       {viewerIndex !== null && (
         <PhotoViewer

@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import type {LocalPhoto} from '../../../domain/photo';
 import type {PhotoCameraHandle} from '../../../services/camera/camera.types';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
-import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPermissionStatus} from '../../../store/permissions/permissions.slice';
 import {
@@ -39,7 +39,6 @@ export function usePhotoPicker({
 }: PhotoPickerProps) {
   const {t} = useTranslation();
   const {gallery, haptics} = useDependencies();
-  const guardPress = useDoubleTapGuard();
   const dispatch = useAppDispatch();
   const getLocalSource = useLocalPhotoSource();
   const permission = useAppSelector(state =>
@@ -89,13 +88,16 @@ export function usePhotoPicker({
     }
   }
 
-  async function pickFromGallery() {
-    const result = await gallery.pickPhotos(maxCount - photos.length);
-    if (result.status === 'picked') {
-      await runExclusively(() => importPhotos(result.uris));
-    } else if (result.status === 'failed') {
-      setError('galleryFailed');
-    }
+  // The native picker closes before it has copied the files, which can take seconds.
+  function pickFromGallery() {
+    return runExclusively(async () => {
+      const result = await gallery.pickPhotos(maxCount - photos.length);
+      if (result.status === 'picked') {
+        await importPhotos(result.uris);
+      } else if (result.status === 'failed') {
+        setError('galleryFailed');
+      }
+    });
   }
 
   function capturePhoto(camera: PhotoCameraHandle) {
@@ -111,6 +113,7 @@ export function usePhotoPicker({
   }
 
   async function openCamera() {
+    Keyboard.dismiss();
     const status = await dispatch(requestPermission('camera'));
     setError(null);
     setWasPromptDeclined(status !== 'granted');
@@ -133,8 +136,7 @@ export function usePhotoPicker({
     capturePhoto,
     openCamera,
     pickFromGallery,
-    // The next photo takes the removed one's position, under the second tap.
-    removePhoto: guardPress(removePhoto),
+    removePhoto,
     closeCamera: () => setIsCameraOpen(false),
     allowCamera: () => dispatch(requestPermissionOrOpenSettings('camera')),
     handleCameraUnavailable() {

@@ -6,7 +6,7 @@ import {AppText, Icon, Touchable} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import {createStyles, RADIUS, SPACING} from '../../../theme';
-import {BadgeList} from '../../tasks/components/TaskPills';
+import {BadgeList} from '../../tasks/components/BadgeList';
 import {useTaskLabels} from '../../tasks/hooks/useTaskLabels';
 
 interface TargetCardProps {

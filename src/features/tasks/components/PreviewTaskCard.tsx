@@ -65,7 +65,8 @@ function TaskSummary({
   const {t} = useTranslation();
   const nowMs = useServerTime();
   const {categoryLabel, assigneeLabel, badges} = useTaskLabels(task, nowMs);
-  const {canComplete} = useTaskPermissions(task.id);
+  const {canComplete, hasConflict} = useTaskPermissions(task.id);
+  const hasAction = canComplete && !hasConflict;
   const guidedFlow = useGuidedFlow(task);
   const openTaskDetail = useOpenTaskDetail();
   const subtitle = [
@@ -107,11 +108,11 @@ function TaskSummary({
             {subtitle}
           </AppText>
         </View>
-        {!canComplete && (
+        {!hasAction && (
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         )}
       </Touchable>
-      {canComplete && (
+      {hasAction && (
         <Button
           variant="tonal"
           size="compact"

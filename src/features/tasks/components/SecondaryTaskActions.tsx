@@ -26,7 +26,7 @@ export function SecondaryTaskActions({
     {
       // Claims the task without opening its guided flow, such as on the way there.
       isAllowed: actions.canStart && actions.guidedFlow !== null,
-      label: t('tasks.action.start'),
+      label: t('tasks.action.markStarted'),
       icon: 'play',
       onPress: actions.startTask,
     },
@@ -101,5 +101,5 @@ export function SecondaryTaskActions({
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, flexBasis: '40%'},
 });

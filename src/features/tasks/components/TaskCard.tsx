@@ -9,7 +9,7 @@ import {useOperatorName} from '../../../store/directory/useOperatorName';
 import {SPACING} from '../../../theme';
 import {getTaskClosure} from '../getTaskClosure';
 import {useTaskLabels} from '../hooks/useTaskLabels';
-import {BadgeList} from './TaskPills';
+import {BadgeList} from './BadgeList';
 
 interface TaskCardProps {
   task: Task;

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isTaskOpen, type Task} from '../../../domain/task';
 import {AppText, Card, IconTile} from '../../../shared/components';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
 import {SPACING} from '../../../theme';
+import {useTaskLabels} from '../hooks/useTaskLabels';
+import {BadgeList} from './BadgeList';
 import {TaskAttributes} from './TaskAttributes';
-import {TaskPills} from './TaskPills';
 
 interface TaskOverviewProps {
   task: Task;
@@ -16,7 +16,11 @@ interface TaskOverviewProps {
 }
 
 export function TaskOverview({task, nowMs, children}: TaskOverviewProps) {
-  const {t} = useTranslation();
+  // `TaskAttributes` shows the release in full.
+  const {categoryLabel, badges} = useTaskLabels(
+    {...task, release: null},
+    nowMs,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -27,9 +31,9 @@ export function TaskOverview({task, nowMs, children}: TaskOverviewProps) {
         />
         <View style={styles.title}>
           <AppText role="heading" variant="title">
-            {t(`domain.taskCategory.${task.category}`)}
+            {categoryLabel}
           </AppText>
-          <TaskPills task={task} nowMs={nowMs} />
+          <BadgeList badges={badges} />
         </View>
       </View>
       {task.note !== '' && <AppText selectable>{task.note}</AppText>}

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import type {RootStackParamList} from '../../../shared/navigation.types';
 import {useToast} from '../../../shared/toast/useToast';
 import {useAppSelector, useAppStore} from '../../../store/hooks';
@@ -13,6 +12,7 @@ import {
 import {selectVehicleOpenTasks} from '../../../store/tasks/tasks.selectors';
 import {createTasks} from '../../../store/tasks/tasks.thunks';
 import {useVehicle} from '../../vehicles/hooks/useVehicle';
+import {useCloseScreen} from './useCloseScreen';
 import {useTaskForm} from './useTaskForm';
 
 export function useNewTask({
@@ -22,7 +22,7 @@ export function useNewTask({
 }: RootStackParamList['NewTask']) {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const store = useAppStore();
   const vehicle = useVehicle(vehicleId);
   const draftKey = damageReportId ?? vehicleId;
@@ -39,7 +39,7 @@ export function useNewTask({
       if (await store.dispatch(createTasks([{taskId, vehicleId, input}]))) {
         store.dispatch(newTaskDraftRemoved(draftKey));
         showToast({message: t('tasks.toast.created', {code: vehicle?.code})});
-        navigation.goBack();
+        closeScreen();
       }
     },
   });

@@ -5,9 +5,9 @@ import type {ReleaseReason, Task} from '../../../domain/task';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {useToast} from '../../../shared/toast/useToast';
 import {useOperatorName} from '../../../store/directory/useOperatorName';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {selectHasTaskConflict} from '../../../store/tasks/tasks.selectors';
+import {useAppDispatch} from '../../../store/hooks';
 import {updateTask} from '../../../store/tasks/tasks.thunks';
+import {useCloseScreen} from './useCloseScreen';
 import {useCompleteTask} from './useCompleteTask';
 import {useGuidedFlow} from './useGuidedFlow';
 import {useTaskPermissions} from './useTaskPermissions';
@@ -23,6 +23,7 @@ export function useTaskActions(task: Task) {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const getOperatorName = useOperatorName();
+  const closeScreen = useCloseScreen();
   const completeTask = useCompleteTask();
   const [visiblePrompt, setVisiblePrompt] = useState<Prompt | null>(null);
 
@@ -36,8 +37,8 @@ export function useTaskActions(task: Task) {
   }
 
   async function closeScreenAfter(save: Promise<boolean>) {
-    if ((await save) && navigation.isFocused()) {
-      navigation.goBack();
+    if (await save) {
+      closeScreen();
     }
   }
 
@@ -64,7 +65,6 @@ export function useTaskActions(task: Task) {
   return {
     ...useTaskPermissions(task.id),
     guidedFlow: useGuidedFlow(task),
-    hasConflict: useAppSelector(state => selectHasTaskConflict(state, task.id)),
     visiblePrompt,
     showPrompt: (prompt: Prompt) => setVisiblePrompt(prompt),
     closePrompt: () => setVisiblePrompt(null),

@@ -6,6 +6,7 @@ import {useOperatorName} from '../../../store/directory/useOperatorName';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsWaitingToSync} from '../../../store/outbox/outbox.selectors';
 import {selectUserId} from '../../../store/session/session.slice';
+import {selectHasTaskConflict} from '../../../store/tasks/tasks.selectors';
 import type {Tone} from '../../../theme';
 
 interface BadgeStyle {
@@ -36,6 +37,9 @@ export function useTaskLabels(task: Task, nowMs: number) {
   const userId = useAppSelector(selectUserId);
   const isWaitingToSync = useAppSelector(state =>
     selectIsWaitingToSync(state, task.id),
+  );
+  const hasConflict = useAppSelector(state =>
+    selectHasTaskConflict(state, task.id),
   );
   const {assigneeId, dueAt, priority, release, status} = task;
   const isOpen = isTaskOpen(task);
@@ -70,7 +74,13 @@ export function useTaskLabels(task: Task, nowMs: number) {
       tone: 'service',
     });
   }
-  if (isWaitingToSync) {
+  if (hasConflict) {
+    badges.push({
+      label: t('outbox.badge.conflict'),
+      icon: 'git-compare-outline',
+      tone: 'service',
+    });
+  } else if (isWaitingToSync) {
     badges.push({
       label: t('common.waitingToSync'),
       icon: 'cloud-upload-outline',

@@ -2,7 +2,10 @@ import type {TaskAction} from '../../../domain/command';
 import {canApplyTaskAction} from '../../../domain/taskTransitions';
 import {useAppSelector} from '../../../store/hooks';
 import {selectOperator} from '../../../store/session/session.slice';
-import {selectTask} from '../../../store/tasks/tasks.selectors';
+import {
+  selectHasTaskConflict,
+  selectTask,
+} from '../../../store/tasks/tasks.selectors';
 
 /** What the user may do with the task. A task outside the mirror allows nothing. */
 export function useTaskPermissions(taskId: string) {
@@ -19,5 +22,7 @@ export function useTaskPermissions(taskId: string) {
     canRelease: canApply('release'),
     canAssign: canApply('assign'),
     canCancel: canApply('cancel'),
+    /** A further action would not be sent until the conflict is resolved. */
+    hasConflict: useAppSelector(state => selectHasTaskConflict(state, taskId)),
   };
 }

@@ -6,7 +6,7 @@ export const damage = {
   noSeverity: 'No severity',
   notLoaded: 'Damage reports load when you are back online.',
   severityHint: {
-    minor: 'Cosmetic, safe to ride',
+    minor: 'Cosmetic, safe to use',
     moderate: 'Fix at the next service',
     severe: 'Take out of service',
     critical: 'Unsafe, collect now',
@@ -67,6 +67,8 @@ export const damage = {
     allDamage: 'All damage on this vehicle',
     uploadProgress:
       'Saved on this phone. Photos sent: {{uploadedCount, number}} of {{photoCount, number}}',
+    offlineTitle: 'This report is not on this phone',
+    failedTitle: 'The report could not be loaded',
     notFoundTitle: 'Report not found',
     notFoundMessage:
       'It was discarded, has not synced yet, or belongs to another branch.',
@@ -119,12 +121,12 @@ export const damage = {
       'You can still read each report on its vehicle’s Damage tab.',
   },
   inspection: {
-    instruction: 'Tap each item that is in order',
+    instruction: 'Tap each item that is OK',
     progress: '{{answeredCount, number}} of {{itemCount, number}} checked',
     remaining_one: '{{count, number}} item left',
     remaining_other: '{{count, number}} items left',
     complete: 'Complete inspection',
-    pass: '{{name}}: in order',
+    pass: '{{name}}: OK',
     fail: '{{name}}: report damage',
     openReport: '{{name}}: view report',
     damage: 'Damage',
@@ -136,7 +138,7 @@ export const damage = {
     unavailableTitle: 'Inspection not available',
     unavailableMessage:
       'The task was closed or given to someone else, or the vehicle left this depot. Damage you reported is kept.',
-    override: 'Mark as in order',
+    override: 'Mark as OK',
     overrideMessage:
       'You reported damage here. If the item passes anyway, the report stays on the vehicle.',
   },

@@ -18,6 +18,12 @@ export const photos = {
   allowCamera: 'Allow',
   lastRental: 'Last rental',
   rentalEnded: 'Ended {{time}}',
+  removal: {
+    title: 'Remove this photo?',
+    message: 'The app keeps no copy of it.',
+    confirm: 'Remove',
+    keep: 'Keep photo',
+  },
   status: {
     loading: 'Loading photos',
     empty: 'No photo',

@@ -17,7 +17,7 @@ export const tasks = {
     noMatchMessage_one: 'Your filters hide {{count, number}} open task.',
     noMatchMessage_other: 'Your filters hide {{count, number}} open tasks.',
     clearFilters: 'Show all tasks',
-    notLoadedTitle: 'Tasks are not on this phone yet',
+    notLoadedTitle: 'Task list not loaded',
   },
   location: {
     denied: 'Allow location to see the nearest tasks first.',
@@ -46,6 +46,7 @@ export const tasks = {
     createdBy: 'Created by',
     completedBy: 'Completed by',
     cancelledBy: 'Cancelled by',
+    unsentPhoto: 'Your photo, not sent',
     unsentNote: 'Your note, not sent',
   },
   form: {
@@ -103,12 +104,12 @@ export const tasks = {
     reassign: 'Reassign',
     cancel: 'Cancel task',
     started: 'Started',
+    markStarted: 'Mark as started',
     showOnMap: 'Show on map',
   },
   release: {
     title: 'Why release it?',
-    subtitle:
-      'It goes back to the depot, and the next person sees your reason.',
+    subtitle: 'Anyone can then take it, and sees your reason.',
     not_found: 'The vehicle is not where the map shows it',
     no_access: 'It is behind a gate or on private ground',
     needs_parts: 'You do not have what the job needs',

@@ -28,7 +28,7 @@ export const damage: Translation['damage'] = {
   form: {
     photos: 'Fotos',
     photoRequired: 'Añade al menos una foto.',
-    area: '¿Dónde está?',
+    area: '¿Dónde está el daño?',
     areaRequired: 'Elige dónde está el daño.',
     reportedArea: '{{area}} · notificado',
     alreadyReported:
@@ -69,7 +69,9 @@ export const damage: Translation['damage'] = {
       'La tarea de reparación se creará al sincronizar la aprobación.',
     allDamage: 'Todos los daños del vehículo',
     uploadProgress:
-      'Guardado en este teléfono. Fotos enviadas: {{uploadedCount, number}} de {{photoCount, number}}',
+      'Guardado en este teléfono. Fotos enviadas: {{uploadedCount, number}}\u00A0de\u00A0{{photoCount, number}}',
+    offlineTitle: 'Este informe no está en este teléfono',
+    failedTitle: 'No se pudo cargar el informe',
     notFoundTitle: 'Informe no encontrado',
     notFoundMessage:
       'Se descartó, aún no se ha sincronizado o es de otra sede.',
@@ -86,7 +88,7 @@ export const damage: Translation['damage'] = {
     waiting_other: '{{count, number}} informes pendientes',
     position: '{{position, number}} de {{pendingCount, number}} en espera',
     start: 'Empezar la revisión',
-    skip: 'Saltar',
+    skip: 'Omitir',
     next: 'Siguiente informe',
     approve: 'Aprobar',
     reject: 'Rechazar',
@@ -138,7 +140,7 @@ export const damage: Translation['damage'] = {
     passedCount: 'Correctos: {{passedCount, number}} de {{itemCount, number}}',
     unavailableTitle: 'Inspección no disponible',
     unavailableMessage:
-      'La tarea se cerró o se asignó a otra persona, o el vehículo salió de este depósito. Los daños que notificaste se conservan.',
+      'La tarea se cerró o se asignó a otra persona, o el vehículo salió de esta base. Los daños que notificaste se conservan.',
     override: 'Marcar como correcto',
     overrideMessage:
       'Has notificado un daño aquí. Si el punto se da por correcto, el informe sigue en el vehículo.',
@@ -174,7 +176,7 @@ export const damage: Translation['damage'] = {
     },
     glass: {
       name: 'Cristales',
-      hint: 'Sin impactos; los limpias funcionan',
+      hint: 'Sin impactos; el limpiaparabrisas funciona',
     },
     helmets: {
       name: 'Cascos',
@@ -182,7 +184,7 @@ export const damage: Translation['damage'] = {
     },
     interior: {
       name: 'Interior',
-      hint: 'Limpio; asientos y cinturones bien',
+      hint: 'Limpio, con asientos y cinturones intactos',
     },
     left_side: {
       name: 'Lado izquierdo',
@@ -194,7 +196,7 @@ export const damage: Translation['damage'] = {
     },
     mirrors: {
       name: 'Retrovisores',
-      hint: 'Ambos enteros y ajustables',
+      hint: 'Ambos intactos y ajustables',
     },
     rear: {
       name: 'Parte trasera',

@@ -13,7 +13,7 @@ export const domain: Translation['domain'] = {
   },
   chargeStatus: {
     charging: 'Cargando',
-    not_charging: 'Sin cargar',
+    not_charging: 'No carga',
     unknown: 'Sin datos',
   },
   rentalStatus: {
@@ -108,7 +108,7 @@ export const domain: Translation['domain'] = {
     lights: 'Luces',
     mirrors: 'Retrovisores',
     other: 'Otra zona',
-    rear: 'Trasera',
+    rear: 'Parte trasera',
     rear_wheel: 'Rueda trasera',
     right_side: 'Lado derecho',
     roof: 'Techo',

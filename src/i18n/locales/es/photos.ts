@@ -16,10 +16,16 @@ export const photos: Translation['photos'] = {
   next: 'Foto siguiente',
   zoomIn: 'Ampliar',
   zoomOut: 'Reducir',
-  cameraDenied: 'La cámara no tiene permiso. Puedes usar la galería.',
+  cameraDenied: 'Sin acceso a la cámara. Puedes usar la galería.',
   allowCamera: 'Permitir',
   lastRental: 'Último alquiler',
   rentalEnded: 'Fin: {{time}}',
+  removal: {
+    title: '¿Quitar esta foto?',
+    message: 'La aplicación no guarda ninguna copia.',
+    confirm: 'Quitar',
+    keep: 'Conservar foto',
+  },
   status: {
     loading: 'Cargando fotos',
     empty: 'Sin foto',

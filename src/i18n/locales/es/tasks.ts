@@ -8,7 +8,7 @@ export const tasks: Translation['tasks'] = {
     radar: 'Radar',
     all: 'Todas',
     mine: 'Mías',
-    anyCategory: 'Todo tipo',
+    anyCategory: 'Categoría',
     categoryFilter: 'Filtrar por categoría',
     emptyTitle: 'No hay tareas abiertas.',
     emptyMessage:
@@ -21,7 +21,7 @@ export const tasks: Translation['tasks'] = {
     noMatchMessage_other:
       'Tus filtros ocultan {{count, number}} tareas abiertas.',
     clearFilters: 'Ver todas las tareas',
-    notLoadedTitle: 'Las tareas aún no están en este teléfono',
+    notLoadedTitle: 'Lista de tareas sin cargar',
   },
   location: {
     denied: 'Permite la ubicación para ver primero las tareas más cercanas.',
@@ -51,6 +51,7 @@ export const tasks: Translation['tasks'] = {
     createdBy: 'Creada por',
     completedBy: 'Completada por',
     cancelledBy: 'Cancelada por',
+    unsentPhoto: 'Tu foto, sin enviar',
     unsentNote: 'Tu nota, sin enviar',
   },
   form: {
@@ -90,7 +91,7 @@ export const tasks: Translation['tasks'] = {
     switchDepot: 'Cambiar',
     vehicleMissing: 'El vehículo no está en esta base',
     damageReport: 'Informe de daños vinculado',
-    completionPlaceholder: 'Opcional. ¿Qué hiciste o encontraste?',
+    completionPlaceholder: 'Opcional. ¿Qué has hecho o visto?',
     unassigned: 'Sin asignar',
     notStarted: 'Sin iniciar',
     started: 'Trabajando en ella',
@@ -101,19 +102,20 @@ export const tasks: Translation['tasks'] = {
     start: 'Iniciar',
     complete: 'Completar',
     startSwap: 'Iniciar cambio',
-    continueSwap: 'Seguir cambio',
+    continueSwap: 'Continuar cambio',
     startInspection: 'Iniciar inspección',
-    continueInspection: 'Seguir inspección',
+    continueInspection: 'Continuar inspección',
     release: 'Liberar',
     assign: 'Asignar',
     reassign: 'Reasignar',
     cancel: 'Cancelar tarea',
     started: 'Iniciada',
+    markStarted: 'Marcar en curso',
     showOnMap: 'Ver en el mapa',
   },
   release: {
     title: '¿Por qué la liberas?',
-    subtitle: 'Vuelve a la base y la siguiente persona verá el motivo.',
+    subtitle: 'Quedará sin asignar y quien la tome verá el motivo.',
     not_found: 'El vehículo no está donde indica el mapa',
     no_access: 'Está tras una verja o en terreno privado',
     needs_parts: 'No llevas lo necesario para el trabajo',
@@ -136,7 +138,7 @@ export const tasks: Translation['tasks'] = {
     assigned: 'Asignada a {{name}}.',
     unassigned: 'Cualquiera de la base puede hacer esta tarea.',
     cancelled: 'Tarea cancelada.',
-    setState: 'Poner {{state}}',
+    setState: 'Pasar a {{state}}',
     stateWithheld: 'No pasa a {{state}}: {{reason}}.',
     noteTooLong:
       'No se completó: la nota de cierre de la tarea es demasiado larga.',
@@ -151,8 +153,8 @@ export const tasks: Translation['tasks'] = {
   },
   shortAction: {
     startSwap: 'Cambiar',
-    continueSwap: 'Seguir',
+    continueSwap: 'Continuar',
     startInspection: 'Iniciar',
-    continueInspection: 'Seguir',
+    continueInspection: 'Continuar',
   },
 };

@@ -28,20 +28,20 @@ export const damage: Translation['damage'] = {
   form: {
     photos: 'Photos',
     photoRequired: 'Ajoutez au moins une photo.',
-    area: 'Où se trouve-t-il\u00A0?',
+    area: 'Où est le dommage\u00A0?',
     areaRequired: 'Indiquez où se trouve le dommage.',
     reportedArea: '{{area}} · signalé',
     alreadyReported:
       'Un dommage est déjà signalé ici. Vérifiez que le vôtre est nouveau.',
     useExistingReport: 'C’est le même dommage',
     severityRequired: 'Choisissez une gravité.',
-    setDamaged: 'Passer à l’état Abîmé',
+    setDamaged: 'Passer à l’état Endommagé',
     setDamagedHint: 'Retire le véhicule du service',
     notesPlaceholder: 'Qu’est-ce qui est abîmé, et à quel point\u00A0?',
     submit: 'Envoyer le signalement',
     saved: 'Signalement enregistré.',
-    queued: 'Signalement enregistré. Il partira au retour du réseau.',
-    damagedStateSet: '{{code}} passe à Abîmé.',
+    queued: 'Signalement enregistré. Il sera envoyé au retour du réseau.',
+    damagedStateSet: '{{code}} passe à l’état Endommagé.',
   },
   draft: {
     title: 'Brouillon non envoyé',
@@ -69,7 +69,9 @@ export const damage: Translation['damage'] = {
       'La tâche de réparation sera créée à l’envoi de l’approbation.',
     allDamage: 'Tous les dommages du véhicule',
     uploadProgress:
-      'Enregistré sur ce téléphone. Photos envoyées\u00A0: {{uploadedCount, number}} sur {{photoCount, number}}',
+      'Enregistré sur ce téléphone. Photos envoyées\u00A0: {{uploadedCount, number}}\u00A0sur\u00A0{{photoCount, number}}',
+    offlineTitle: 'Ce signalement n’est pas sur ce téléphone',
+    failedTitle: 'Impossible de charger le signalement',
     notFoundTitle: 'Signalement introuvable',
     notFoundMessage:
       'Il a été supprimé, n’est pas encore synchronisé ou appartient à une autre agence.',
@@ -91,8 +93,8 @@ export const damage: Translation['damage'] = {
     approve: 'Approuver',
     reject: 'Rejeter',
     saved: {
-      approve: 'Signalement de {{code}} approuvé',
-      reject: 'Signalement de {{code}} rejeté',
+      approve: 'Signalement sur {{code}} approuvé',
+      reject: 'Signalement sur {{code}} rejeté',
     },
     alreadyReviewed: '{{name}} a déjà examiné ce signalement.',
     severityTitle: 'Quelle est la gravité\u00A0?',
@@ -183,7 +185,7 @@ export const damage: Translation['damage'] = {
       hint: 'Présents, propres, sans fissure',
     },
     interior: {
-      name: 'Intérieur',
+      name: 'Habitacle',
       hint: 'Propre, sièges et ceintures intacts',
     },
     left_side: {
@@ -191,8 +193,8 @@ export const damage: Translation['damage'] = {
       hint: 'Portes en état, sans nouveau choc',
     },
     lights: {
-      name: 'Éclairage',
-      hint: 'Fonctionne à l’avant et à l’arrière',
+      name: 'Feux',
+      hint: 'Fonctionnent à l’avant et à l’arrière',
     },
     mirrors: {
       name: 'Rétroviseurs',

@@ -14,7 +14,7 @@ export const domain: Translation['domain'] = {
   chargeStatus: {
     charging: 'En charge',
     not_charging: 'Débranché',
-    unknown: 'Inconnu',
+    unknown: 'Inconnue',
   },
   rentalStatus: {
     available: 'Libre',
@@ -44,7 +44,7 @@ export const domain: Translation['domain'] = {
     in_transit: 'En transit',
     in_storage: 'En stock',
     missing_gps: 'Sans GPS',
-    damaged: 'Abîmé',
+    damaged: 'Endommagé',
     vandalised: 'Vandalisé',
     stolen: 'Volé',
     lost: 'Perdu',

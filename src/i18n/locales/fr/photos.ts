@@ -21,6 +21,12 @@ export const photos: Translation['photos'] = {
   allowCamera: 'Autoriser',
   lastRental: 'Dernière location',
   rentalEnded: 'Fin\u00A0: {{time}}',
+  removal: {
+    title: 'Retirer cette photo\u00A0?',
+    message: 'L’application n’en garde aucune copie.',
+    confirm: 'Retirer',
+    keep: 'Garder la photo',
+  },
   status: {
     loading: 'Chargement des photos',
     empty: 'Aucune photo',
@@ -32,7 +38,7 @@ export const photos: Translation['photos'] = {
     unreadable:
       'Un fichier n’est pas une photo lisible. Choisissez-en un autre.',
     storageFull:
-      'Le stockage du téléphone est plein. Libérez de l’espace, puis rajoutez la photo.',
+      'Le stockage du téléphone est plein. Libérez de l’espace, puis réessayez.',
     galleryFailed: 'Impossible d’ouvrir la galerie. Réessayez.',
     captureFailed: 'La photo n’a pas été prise. Réessayez.',
     cameraUnavailable: 'La caméra est indisponible. Utilisez la galerie.',

@@ -8,7 +8,7 @@ export const tasks: Translation['tasks'] = {
     radar: 'Radar',
     all: 'Toutes',
     mine: 'À moi',
-    anyCategory: 'Tout type',
+    anyCategory: 'Catégorie',
     categoryFilter: 'Filtrer par catégorie',
     emptyTitle: 'Aucune tâche ouverte.',
     emptyMessage:
@@ -21,7 +21,7 @@ export const tasks: Translation['tasks'] = {
     noMatchMessage_other:
       'Vos filtres masquent {{count, number}} tâches ouvertes.',
     clearFilters: 'Voir toutes les tâches',
-    notLoadedTitle: 'Les tâches ne sont pas encore sur ce téléphone',
+    notLoadedTitle: 'Liste des tâches non chargée',
   },
   location: {
     denied: 'Autorisez la localisation pour trier par distance.',
@@ -33,7 +33,7 @@ export const tasks: Translation['tasks'] = {
     yours: 'à vous',
     unassigned: 'non attribuée',
     noPosition: 'Sans position',
-    due: 'Pour {{time}}',
+    due: 'Échéance\u00A0: {{time}}',
     overdue: '{{duration}} de retard',
     moreTasks_one: '+{{count, number}}\u00A0tâche',
     moreTasks_other: '+{{count, number}}\u00A0tâches',
@@ -50,6 +50,7 @@ export const tasks: Translation['tasks'] = {
     createdBy: 'Créée par',
     completedBy: 'Terminée par',
     cancelledBy: 'Annulée par',
+    unsentPhoto: 'Votre photo, non envoyée',
     unsentNote: 'Votre note, non envoyée',
   },
   form: {
@@ -108,11 +109,12 @@ export const tasks: Translation['tasks'] = {
     reassign: 'Réattribuer',
     cancel: 'Annuler la tâche',
     started: 'Démarrée',
+    markStarted: 'Marquer en cours',
     showOnMap: 'Voir sur la carte',
   },
   release: {
     title: 'Pourquoi la libérer\u00A0?',
-    subtitle: 'Elle revient au dépôt et la personne suivante verra le motif.',
+    subtitle: 'La personne qui la reprendra verra votre motif.',
     not_found: 'Le véhicule n’est pas à l’endroit indiqué',
     no_access: 'Il est derrière un portail ou sur un terrain privé',
     needs_parts: 'Il vous manque le nécessaire',
@@ -136,8 +138,9 @@ export const tasks: Translation['tasks'] = {
     assigned: 'Attribuée à {{name}}.',
     unassigned: 'Toute l’équipe peut prendre cette tâche.',
     cancelled: 'Tâche annulée.',
-    setState: 'Mettre {{state}}',
-    stateWithheld: 'Véhicule non mis {{state}}\u00A0: {{reason}}.',
+    setState: 'Marquer {{state}}',
+    stateWithheld:
+      'Le véhicule ne passe pas à l’état {{state}}\u00A0: {{reason}}.',
     noteTooLong:
       'Tâche non terminée\u00A0: sa note de clôture est trop longue.',
     started: 'Tâche démarrée.',

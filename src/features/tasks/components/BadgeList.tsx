@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import type {Task} from '../../../domain/task';
 import {Pill} from '../../../shared/components';
-import {useTaskLabels, type TaskBadge} from '../hooks/useTaskLabels';
+import type {TaskBadge} from '../hooks/useTaskLabels';
 
 interface BadgeListProps {
   badges: TaskBadge[];
@@ -18,17 +17,6 @@ export function BadgeList({badges}: BadgeListProps) {
       ))}
     </View>
   );
-}
-
-interface TaskPillsProps {
-  task: Task;
-  nowMs: number;
-}
-
-/** Status, priority, due time, release reason and sync status. */
-export function TaskPills({task, nowMs}: TaskPillsProps) {
-  const {badges} = useTaskLabels(task, nowMs);
-  return <BadgeList badges={badges} />;
 }
 
 const styles = StyleSheet.create({
