@@ -36,6 +36,19 @@ export async function takePhotos(screen: Screen, maxCount: number) {
   }
 }
 
+/** Drags a carousel towards its second photo, and releases it without a flick. */
+export async function dragPhotos(screen: Screen, photoCount: number) {
+  const {mouse} = screen.page;
+  const photo = getButton(screen, 'photos.open', {position: 1, photoCount});
+  await photo.hover();
+  const y = ((await photo.boundingBox())?.y ?? 0) + 20;
+  await mouse.move(320, y);
+  await mouse.down();
+  await mouse.move(30, y, {steps: 10});
+  await mouse.move(32, y, {steps: 20});
+  await mouse.up();
+}
+
 export function openReviewList({page, t}: Screen) {
   return page.getByRole('button', {name: t('damage.review.title')}).click();
 }

@@ -1,11 +1,11 @@
 import {SHOWCASE_CODES} from '../../dev/seed/showcaseVehicles';
 import {
+  dragPhotos,
   getButton,
   getText,
   openReportForm,
   openReviewList,
   takePhotos,
-  waitForPhotos,
 } from '../browser/damageScreens';
 import {journey} from '../browser/scenario';
 
@@ -28,7 +28,11 @@ journey(
     const supervisor = await technician.openPhone({user: 'supervisor'});
     await openReviewList(supervisor);
     await supervisor.page.getByRole('button', {name: code}).click();
-    await waitForPhotos(supervisor, 1);
+    await dragPhotos(supervisor, 2);
+    await getText(supervisor, 'photos.position', {
+      position: 2,
+      photoCount: 2,
+    }).waitFor();
     await getButton(supervisor, 'damage.review.approve').click();
     await getText(supervisor, 'domain.severity.moderate').click();
     await getButton(supervisor, 'damage.review.approveAs.moderate').click();

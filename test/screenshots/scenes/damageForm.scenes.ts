@@ -10,22 +10,26 @@ import {scene} from '../../browser/scenario';
 
 scene('offline report', {}, async phone => {
   const {page, t, capture, setDevice} = phone;
-  await openReportForm(phone, SHOWCASE_CODES.moped);
+  await openReportForm(phone, SHOWCASE_CODES.damagedScooter);
   await takePhotos(phone, 2);
   await getButton(phone, 'photos.torchOn').click();
   await capture('damage-camera');
   await getButton(phone, 'common.done').click();
   await getButton(phone, 'damage.marker.damaged', {
-    area: t('domain.bodyArea.mirrors'),
+    area: t('domain.bodyArea.stem'),
   }).click();
   await waitForPhotos(phone, 3);
+  await getText(phone, 'damage.status.pending').scrollIntoViewIfNeeded();
   await capture('damage-form-already-reported');
-  await getButton(phone, 'domain.bodyArea.seat').click();
+  await getButton(phone, 'domain.bodyArea.front_wheel').click();
   await page.getByRole('radio', {name: t('domain.severity.moderate')}).click();
   await page
     .getByRole('textbox', {name: t('damage.notes')})
-    .fill('Seat cover torn along the left seam.');
+    .fill('Mudguard cracked. It rubs the tyre.');
   await capture('damage-form-filled');
+  await getButton(phone, 'photos.remove', {position: 1}).click();
+  await capture('damage-form-remove-photo');
+  await getButton(phone, 'photos.removal.keep').click();
   await getButton(phone, 'damage.draft.discard').click();
   await capture('damage-form-discard');
   await getButton(phone, 'damage.draft.keep').click();

@@ -2,6 +2,7 @@ import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {getButton, getText, takePhotos} from '../../browser/damageScreens';
 import type {Phone} from '../../browser/openPhone';
 import {scene} from '../../browser/scenario';
+import {findTaskDocument} from '../../browser/taskScreens';
 import {
   openVehiclePreview,
   openVehicleProfile,
@@ -39,6 +40,9 @@ scene('moped offline', {}, async phone => {
   await getButton(phone, 'damage.inspection.openReport', {name}).waitFor();
   await phone.advanceTime(10_000);
   await capture('inspection-moped-failed-item');
+  await page.getByRole('checkbox', {name}).click();
+  await capture('inspection-override');
+  await getButton(phone, 'common.cancel').click();
   const unansweredItems = page
     .getByRole('checkbox', {checked: false})
     .filter({hasNotText: name});
@@ -57,4 +61,14 @@ scene('moped offline', {}, async phone => {
   ).scrollIntoViewIfNeeded();
   await phone.advanceTime(10_000);
   await capture('inspection-result');
+});
+
+scene('cancelled', {}, async phone => {
+  const code = SHOWCASE_CODES.scooterInspection;
+  const {ref} = await findTaskDocument(phone, code);
+  await startInspection(phone, code);
+  await ref.update({status: 'cancelled'});
+  await getText(phone, 'damage.inspection.unavailableTitle').waitFor();
+  await phone.advanceTime(10_000);
+  await phone.capture('inspection-unavailable');
 });

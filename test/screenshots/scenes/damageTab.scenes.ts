@@ -1,4 +1,5 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {DAY_MS} from '../../../src/domain/time';
 import {
   getButton,
   getText,
@@ -27,7 +28,7 @@ for (const [type, code] of Object.entries(CODES_BY_TYPE)) {
 scene('no damage', {}, async phone => {
   const stopFailing = await phone.failRequests(/runQuery.*damageReports/);
   await openDamageTab(phone, SHOWCASE_CODES.available);
-  await getButton(phone, 'common.retry').waitFor();
+  await getButton(phone, 'common.retry').scrollIntoViewIfNeeded();
   await phone.capture('damage-tab-error');
   stopFailing();
   await getButton(phone, 'common.retry').click();
@@ -81,4 +82,41 @@ scene('without repair task', {}, async phone => {
   await reportRef.delete();
   await getText(phone, 'damage.detail.notFoundTitle').waitFor();
   await phone.capture('damage-report-not-found');
+});
+
+scene('photo download error', {}, async phone => {
+  await phone.failRequests('servePhoto');
+  await openDamageTab(phone, SHOWCASE_CODES.car);
+  await getText(phone, 'damage.status.pending').click();
+  await getButton(phone, 'photos.open', {position: 1, photoCount: 2}).click();
+  await getText(phone, 'photos.status.failed').waitFor();
+  await phone.capture('damage-viewer-error');
+});
+
+scene('older reports', {}, async phone => {
+  const reports = phone.admin.firestore.collection('damageReports');
+  const {docs} = await reports
+    .where('vehicleCode', '==', SHOWCASE_CODES.car)
+    .where('isResolved', '==', true)
+    .get();
+  await Promise.all(
+    Array.from({length: 20}, (_, index) =>
+      reports.add({
+        ...docs[index % docs.length].data(),
+        createdAt: new Date(Date.now() - (30 + 9 * index) * DAY_MS),
+      }),
+    ),
+  );
+  await openDamageTab(phone, SHOWCASE_CODES.car);
+  await waitForPhotos(phone, 22);
+  await getButton(phone, 'damage.tab.showOlder').scrollIntoViewIfNeeded();
+  await phone.capture('damage-tab-older');
+
+  await phone.failRequests(':batchGet');
+  await getText(phone, 'damage.status.repaired').click();
+  await getText(phone, 'damage.detail.failedTitle').waitFor();
+  await phone.capture('damage-report-failed');
+  await phone.setDevice({network: 'offline'});
+  await getText(phone, 'damage.detail.offlineTitle').waitFor();
+  await phone.capture('damage-report-offline');
 });

@@ -1,5 +1,10 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
-import {getButton, getText, waitForPhotos} from '../../browser/damageScreens';
+import {
+  dragPhotos,
+  getButton,
+  getText,
+  waitForPhotos,
+} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
 import {openVehiclePreview} from '../../browser/vehicleScreens';
 
@@ -16,14 +21,14 @@ scene('with photos', {}, async phone => {
   await waitForPhotos(phone, 2);
   await phone.capture('rental-photos');
   const {page, t} = phone;
-  const title = await getText(phone, 'photos.lastRental').boundingBox();
-  const y = (title?.y ?? 0) + 50;
-  await page.mouse.move(330, y);
-  await page.mouse.down();
-  await page.mouse.move(200, y, {steps: 8});
-  await page.mouse.up();
+  await dragPhotos(phone, 3);
+  const secondPhoto = getButton(phone, 'photos.open', {
+    position: 2,
+    photoCount: 3,
+  });
+  await secondPhoto.waitFor();
   await phone.capture('rental-photos-swiped');
-  await page.mouse.click(280, y);
+  await secondPhoto.click();
   await page.getByRole('button', {name: t('photos.zoomIn')}).click();
   await page.getByLabel(t('photos.status.loading')).waitFor({state: 'hidden'});
   await phone.capture('rental-viewer');

@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import type {Phone} from '../../browser/openPhone';
 import {scene} from '../../browser/scenario';
 import {
   findTaskDocument,
@@ -10,8 +11,20 @@ import {
 } from '../../browser/taskScreens';
 import {openVehiclePreview} from '../../browser/vehicleScreens';
 
+async function fillCompletion(context: Phone) {
+  const {page, t} = context;
+  await page
+    .getByRole('textbox', {name: t('tasks.field.completionNote')})
+    .fill('Swapped. The bay latch is stiff.');
+  await context.fillGallery(1);
+  await getButton(context, 'photos.gallery').click();
+  await page
+    .getByRole('button', {name: t('photos.remove', {position: 1})})
+    .waitFor();
+}
+
 scene('own task', {}, async context => {
-  const {page, t, capture, setDevice} = context;
+  const {t, capture, setDevice} = context;
   await openVehicleTasks(context, SHOWCASE_CODES.scooter);
   await getTaskRow(context, 'inspection').waitFor();
   await capture('tasks-tab');
@@ -27,14 +40,7 @@ scene('own task', {}, async context => {
   await capture('tasks-detail-release');
   await getButton(context, 'common.close').click();
 
-  await page
-    .getByRole('textbox', {name: t('tasks.field.completionNote')})
-    .fill('Swapped. The bay latch is stiff.');
-  await context.fillGallery(1);
-  await getButton(context, 'photos.gallery').click();
-  await page
-    .getByRole('button', {name: t('photos.remove', {position: 1})})
-    .waitFor();
+  await fillCompletion(context);
   await capture('tasks-detail-draft');
 
   await setDevice({network: 'offline'});
@@ -108,6 +114,22 @@ scene('conflict', {}, async context => {
   await ref.delete();
   await waitForText(context, t('tasks.detail.notFoundTitle'));
   await capture('tasks-detail-not-found');
+});
+
+scene('cancelled with a draft', {}, async context => {
+  const {page, t, capture} = context;
+  const {ref} = await findTaskDocument(context, SHOWCASE_CODES.scooter);
+  await context.failRequests(/runQuery.*"tasks"/);
+  await openVehicleTasks(context, SHOWCASE_CODES.scooter);
+  await getButton(context, 'common.retry').scrollIntoViewIfNeeded();
+  await capture('tasks-tab-error');
+
+  await getTaskRow(context, 'battery_swap').click();
+  await fillCompletion(context);
+  await ref.update({status: 'cancelled', cancelledBy: 'dana'});
+  await waitForText(context, t('tasks.field.cancelledBy'));
+  await page.mouse.wheel(0, 1000);
+  await capture('tasks-detail-cancelled');
 });
 
 scene('preview', {}, async context => {
