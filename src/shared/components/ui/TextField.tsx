@@ -58,6 +58,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+// iOS leaves a scrollable multiline input behind the keyboard.
+scrollEnabled={false}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -107,7 +109,6 @@ const useStyles = createStyles(colors => ({
   },
   multiline: {
     minHeight: 88,
-    maxHeight: 180,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     textAlignVertical: 'top',
