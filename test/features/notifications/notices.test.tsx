@@ -205,6 +205,18 @@ describe('gateway messages', () => {
     expect(phone.getState().directory.activeDepotId).toBe(otherDepot.depotId);
   });
 
+  it('hides a sheet that would cover the tapped task', async () => {
+    const {depot, push, vehicle} = await renderPhone();
+    const task = await depot.addTask(vehicle, {note: 'Behind the gate'});
+    await pressButton(/^Switch depot/);
+    const sheetTitle = await screen.findByText('Branch and depot');
+
+    push.replayMessages([{event: 'opened', notice: buildTaskNotice(task)}]);
+    await screen.findByText('Behind the gate');
+
+    expect(sheetTitle).not.toBeOnTheScreen();
+  });
+
   it('opens the task whose notice launched the app', async () => {
     const {depot, phone, push, vehicle} = await renderPhone();
     const task = await depot.addTask(vehicle, {note: 'Behind the gate'});

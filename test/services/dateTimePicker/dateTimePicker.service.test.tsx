@@ -1,4 +1,5 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
@@ -37,6 +38,7 @@ function renderPicker(os) {
         </I18nextProvider>
       </SafeAreaInsetsContext>
     </DependenciesContext>,
+    {wrapper: NavigationContainer},
   );
   return callbacks;
 }

@@ -52,8 +52,8 @@ export function ScanScreen() {
         <View style={styles.guidance}>
           {isAwaitingScan && renderGuidance()}
         </View>
+        <ScreenToastHost />
       </View>
-      <ScreenToastHost />
       <ScanControls scan={scan} />
       <ScanPanel scan={scan} />
     </Screen>

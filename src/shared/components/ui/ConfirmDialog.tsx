@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Modal from 'react-native-modal';
@@ -34,7 +35,8 @@ export function ConfirmDialog({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  if (!isVisible) {
+  const isScreenFocused = useIsFocused();
+  if (!isVisible || !isScreenFocused) {
     return null;
   }
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Easing, Platform, ScrollView, View} from 'react-native';
@@ -30,10 +31,12 @@ interface SheetProps {
 
 /**
  * A bottom sheet as tall as its content. iOS cannot present two sibling modals:
- * render a second sheet or dialog inside the first, or swap the content.
+ * render a second one inside the first, or swap the content if both close together.
  */
 export function Sheet({isVisible, ...sheetProps}: SheetProps) {
-  return isVisible ? (
+  // A native modal would cover the screen that a notification opens.
+  const isScreenFocused = useIsFocused();
+  return isVisible && isScreenFocused ? (
     <IsInSheetContext value>
       <PresentedSheet {...sheetProps} />
     </IsInSheetContext>

@@ -58,8 +58,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
-// iOS leaves a scrollable multiline input behind the keyboard.
-scrollEnabled={false}
+          // iOS leaves a scrollable multiline input behind the keyboard.
+          scrollEnabled={false}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
