@@ -69,6 +69,6 @@ scene('empty depot', {user: null}, async context => {
   await capture('home-empty');
 
   await getButton(context, t('home.kpis.openTasks')).click();
-  await page.getByText(t('home.subset.emptyTitle')).waitFor();
+  await page.getByText(t('map.list.emptyTitle')).waitFor();
   await capture('home-vehicles-empty');
 });
