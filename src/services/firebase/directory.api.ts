@@ -10,7 +10,7 @@ import type {Directory, DirectoryApi} from './backend.types';
 import {combineResults} from './combineResults';
 import type {FirebaseClient} from './firebaseClient';
 import {fetchAllPages, fetchDocument} from './queries';
-import {getFailureReason} from './request';
+import {handleListenerError} from './watchQuery';
 
 const PAGE_SIZE = 200;
 const BRANCH_READER = {collectionName: 'branches', parseDocument: parseBranch};
@@ -92,7 +92,7 @@ export function createDirectoryApi(client: FirebaseClient): DirectoryApi {
             observer.onData(parseOperator(userId, snapshot.data() ?? {}));
           }
         },
-        error => observer.onFailure(getFailureReason(error)),
+        error => handleListenerError(client, observer, error),
       ),
   };
 }

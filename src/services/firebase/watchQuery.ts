@@ -16,6 +16,19 @@ const FIRST_SNAPSHOT_TIMEOUT_MS = 30 * SECOND_MS;
 /** The SDK also sets `fromCache` briefly while it confirms a removal. */
 const FROM_CACHE_TIMEOUT_MS = 4 * SECOND_MS;
 
+/** The SDK retries network errors itself, so `error` is a denial or a defect such as a missing index. */
+export function handleListenerError(
+  client: FirebaseClient,
+  observer: Observer<never>,
+  error: unknown,
+): void {
+  const reason = getFailureReason(error);
+  if (reason !== 'denied') {
+    client.crashReporter.recordError(error);
+  }
+  observer.onFailure(reason);
+}
+
 /** Emits the whole result on each change, parsing only changed documents. */
 export function watchQuery<Item>(
   client: FirebaseClient,
@@ -56,12 +69,7 @@ export function watchQuery<Item>(
     },
     error => {
       cancelFailureTimer?.();
-      const reason = getFailureReason(error);
-      // The SDK retries network errors itself, so this is a missing index or similar.
-      if (reason !== 'denied') {
-        client.crashReporter.recordError(error);
-      }
-      observer.onFailure(reason);
+      handleListenerError(client, observer, error);
     },
   );
 
