@@ -6,7 +6,16 @@ import {
 const CHANNEL_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 const DATABASE = `projects/${EMULATOR_PROJECT_ID}/databases/(default)`;
 
+interface Exchange {
+  /** The position of the request among all that the phone sent. */
+  requestIndex: number;
+  requestUrl: string;
+  requestBody: Buffer;
+  replyBody: Buffer;
+}
+
 interface Session {
+  handshakeIndex: number;
   targetIds: Set<number>;
   messageCount: number;
   requestId: number;
@@ -44,11 +53,13 @@ export function createSessionTracker(firestorePort: number) {
     return fetch(`${channelUrl}?${query}`, {method: 'POST', body});
   }
 
-  function releaseSessions() {
+  /** The SDK fails an internal assertion if a target of its current session is removed. */
+  function releaseSessionsBefore(requestIndex: number) {
     const sessions = [...sessionsById].filter(
-      ([, session]) => session.targetIds.size > 0,
+      ([, session]) =>
+        session.handshakeIndex < requestIndex && session.targetIds.size > 0,
     );
-    sessionsById.clear();
+    sessions.forEach(([sessionId]) => sessionsById.delete(sessionId));
     return Promise.allSettled(sessions.map(removeTargets));
   }
 
@@ -76,10 +87,15 @@ export function createSessionTracker(firestorePort: number) {
   }
 
   return {
-    releaseSessions,
+    releaseSessions: () => releaseSessionsBefore(Infinity),
 
     /** Records a forwarded request. The reply to a handshake names the new session. */
-    recordExchange(requestUrl: string, requestBody: Buffer, replyBody: Buffer) {
+    recordExchange({
+      requestIndex,
+      requestUrl,
+      requestBody,
+      replyBody,
+    }: Exchange) {
       const {pathname, searchParams} = new URL(requestUrl, channelUrl);
       if (pathname !== CHANNEL_PATH || requestBody.length === 0) {
         return;
@@ -87,8 +103,9 @@ export function createSessionTracker(firestorePort: number) {
       let sessionId = searchParams.get('SID');
       if (!sessionId) {
         [, sessionId] = String(replyBody).match(/"c","([^"]+)"/);
-        releaseSessions();
+        releaseSessionsBefore(requestIndex);
         sessionsById.set(sessionId, {
+          handshakeIndex: requestIndex,
           targetIds: new Set(),
           messageCount: 0,
           requestId: 0,

@@ -46,6 +46,7 @@ function getTargetPort(ports: EmulatorPorts, url: string): number {
 /** One phone's network: a loopback HTTP proxy in front of the three emulators. */
 export async function startNetworkProxy(ports: EmulatorPorts) {
   let faultRule: FaultRule | null = null;
+  let forwardedRequestCount = 0;
   const requestUrls: string[] = [];
   const listenerSessions = createSessionTracker(ports.firestore);
   const awaitedResponses = new Set<ServerResponse>();
@@ -57,6 +58,7 @@ export async function startNetworkProxy(ports: EmulatorPorts) {
     isReplyLost: boolean,
   ) {
     const {url: path, method, headers} = request;
+    const requestIndex = forwardedRequestCount++;
     awaitedResponses.add(response);
     const requestBody = await buffer(request);
     const upstream = sendRequest({
@@ -72,7 +74,12 @@ export async function startNetworkProxy(ports: EmulatorPorts) {
     }
     const [reply] = await once(upstream, 'response');
     const replyBody = await buffer(reply);
-    listenerSessions.recordExchange(path, requestBody, replyBody);
+    listenerSessions.recordExchange({
+      requestIndex,
+      requestUrl: path,
+      requestBody,
+      replyBody,
+    });
 
     if (isReplyLost) {
       response.destroy();
