@@ -4,6 +4,7 @@ import {Callout} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {selectIsOffline} from '../../../store/connection/connection.slice';
 import {selectLastContactAt} from '../../../store/connection/serverClock.slice';
+import {selectIsFleetLoaded} from '../../../store/fleet/fleet.selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {useServerTime} from '../../../store/useServerTime';
 import {SPACING} from '../../../theme';
@@ -19,11 +20,13 @@ export function OfflineBanner({dataTimeMs, style}: OfflineBannerProps) {
   const {formatShortDateTime} = useFormat();
   const nowMs = useServerTime();
   const isOffline = useAppSelector(selectIsOffline);
-  const lastContactAt = useAppSelector(selectLastContactAt);
+  const mirrorTimeMs = useAppSelector(state =>
+    selectIsFleetLoaded(state) ? selectLastContactAt(state) : null,
+  );
   if (!isOffline) {
     return null;
   }
-  const timeMs = dataTimeMs === undefined ? lastContactAt : dataTimeMs;
+  const timeMs = dataTimeMs === undefined ? mirrorTimeMs : dataTimeMs;
   const message =
     timeMs === null
       ? t('common.offline')
