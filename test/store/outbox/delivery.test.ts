@@ -91,19 +91,23 @@ describe('a queued command', () => {
   it('does not continue its uploads on a connection that was replaced', async () => {
     const {backend} = phone.getServices();
     const {callFunction} = backend;
-    const uploads = [];
-    jest.spyOn(backend, 'callFunction').mockImplementation((name, request) => {
-      const response = callFunction(name, request);
-      if (name === 'uploadPhoto' && uploads.push(response) === 1) {
-        phone.dispatch(listenerRestartRequested());
-      }
-      return response;
-    });
+    let uploadCount = 0;
+    jest
+      .spyOn(backend, 'callFunction')
+      .mockImplementation(async (name, request) => {
+        const isFirstUpload = name === 'uploadPhoto' && ++uploadCount === 1;
+        const result = await callFunction(name, request);
+        if (isFirstUpload) {
+          phone.dispatch(listenerRestartRequested());
+        }
+        return result;
+      });
 
     await enqueueDamageReport(phone, vehicle, 3);
     await phone.waitUntilSent();
 
-    expect(uploads).toHaveLength(1 + 3);
+    // Only the photo that was in flight is uploaded twice.
+    expect(uploadCount).toBe(4);
   });
 
   it('is not refused by a captive portal that answers 403', async () => {
