@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   colorScheme: ColorScheme;

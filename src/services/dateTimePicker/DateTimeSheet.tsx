@@ -20,6 +20,7 @@ export function DateTimeSheet({
   return (
     <Sheet
       isVisible
+      isScrollable={false}
       title={title}
       onClose={onCancel}
       footer={
@@ -31,7 +32,8 @@ export function DateTimeSheet({
         display="spinner"
         value={new Date(timeMs)}
         minimumDate={new Date(minimumTimeMs)}
-        locale={i18n.language}
+        // The app shows 24-hour times, and `en` would select AM and PM.
+        locale={i18n.language === 'en' ? 'en-GB' : i18n.language}
         themeVariant={colorScheme}
         onValueChange={(_event, date) => setTimeMs(date.getTime())}
         style={styles.picker}

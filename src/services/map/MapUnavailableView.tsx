@@ -40,5 +40,6 @@ export function MapUnavailableView({
 }
 
 const useStyles = createStyles(colors => ({
-  container: {backgroundColor: colors.background},
+  // The padding centres the notice between the map's toolbar and its buttons.
+  container: {paddingTop: 64, backgroundColor: colors.background},
 }));

@@ -24,7 +24,7 @@ export interface ToastActions {
   registerHost(hostId: string, layer: ToastLayer): () => void;
 }
 
-export interface ToastState {
+interface ToastState {
   toasts: Toast[];
   /** The topmost modal's host, otherwise the focused screen's, if it has one. */
   activeHostId?: string;

@@ -5,6 +5,6 @@ export const device: Translation['device'] = {
   mapUnavailable: {
     title: 'Mapa no disponible',
     message:
-      'Los mapas no están configurados en esta versión de la app. Usa la búsqueda o la lista para encontrar un vehículo.',
+      'Los mapas no están configurados en esta versión. Usa la búsqueda o la lista para encontrar un vehículo.',
   },
 };

@@ -5,6 +5,6 @@ export const device: Translation['device'] = {
   mapUnavailable: {
     title: 'Carte indisponible',
     message:
-      'La carte n’est pas configurée dans cette version de l’application. Utilisez la recherche ou la liste pour trouver un véhicule.',
+      'La carte n’est pas configurée dans cette version. Utilisez la recherche ou la liste pour trouver un véhicule.',
   },
 };
