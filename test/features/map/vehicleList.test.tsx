@@ -58,6 +58,16 @@ describe('the preview of a listed vehicle', () => {
     expect(screen.queryByRole('button', {name: 'Select'})).toBeNull();
   });
 
+  it('returns to the list and its scope from the profile', async () => {
+    await pressButton('Open profile');
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('radio', {name: 'Whole depot · 4'}),
+    ).toBeChecked();
+  });
+
   it('returns to the list and its scope when closed', async () => {
     await pressButton('Hide preview');
 

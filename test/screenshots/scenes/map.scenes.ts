@@ -107,8 +107,10 @@ scene('no positions', {user: null}, async context => {
   await page.getByText(t('map.status.noPositions.title')).waitFor();
   await capture('map-no-positions');
 
-  await clickButton(page, buildCountPattern(t, 'map.inViewCount'));
-  await page.getByRole('radio', {name: t('map.list.scope.inView')}).click();
+  await clickButton(page, t('map.list.scope.depot', {value: 1}));
+  await page
+    .getByRole('radio', {name: t('map.list.scope.inView', {value: 0})})
+    .click();
   await capture('map-list-empty');
 });
 

@@ -8,23 +8,19 @@ import {
   openVehicleProfile,
 } from '../../browser/vehicleScreens';
 
-async function capturePreview(
-  context: ScenarioContext,
-  code: string,
-  name: string,
-) {
+async function openLoadedPreview(context: ScenarioContext, code: string) {
   await openVehiclePreview(context, code);
   await context.page
     .getByRole('progressbar')
     .first()
     .waitFor({state: 'hidden'});
-  await context.capture(`vehicle-preview-${name}`);
 }
 
 scene('every type', {}, async context => {
   const {page, t, capture} = context;
   for (const type of ['scooter', 'ebike', 'moped', 'car'] as const) {
-    await capturePreview(context, SHOWCASE_CODES[type], type);
+    await openLoadedPreview(context, SHOWCASE_CODES[type]);
+    await capture(`vehicle-preview-${type}`);
 
     await page.getByRole('button', {name: t('vehicles.openProfile')}).click();
     await page.getByRole('tab', {name: t('vehicles.tabs.state')}).waitFor();
@@ -41,7 +37,8 @@ scene('unusual telemetry', {}, async context => {
     'stale-position': SHOWCASE_CODES.withStalePosition,
   };
   for (const [name, code] of Object.entries(codeByName)) {
-    await capturePreview(context, code, name);
+    await openLoadedPreview(context, code);
+    await context.capture(`vehicle-preview-${name}`);
     await context.page
       .getByRole('button', {name: context.t('vehicles.hidePreview')})
       .click();
@@ -51,7 +48,7 @@ scene('unusual telemetry', {}, async context => {
 scene('offline changes', {}, async context => {
   const {page, t, capture, setDevice} = context;
   const undoButton = page.getByRole('button', {name: t('common.undo')});
-  await openVehiclePreview(context, SHOWCASE_CODES.scooter);
+  await openLoadedPreview(context, SHOWCASE_CODES.scooter);
   await setDevice({network: 'offline'});
 
   await getStateOption(context, 'in_transit').click();

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import type {VehicleSubset} from '../../../shared/navigation.types';
 import {selectActiveDepot} from '../../../store/directory/directory.selectors';
@@ -14,7 +13,6 @@ export function useVehicleSubset(subset: VehicleSubset) {
   const [availabilityList, setAvailabilityList] =
     useState<AvailabilityList>('unavailable');
   const [previewVehicleId, setPreviewVehicleId] = useState<string | null>(null);
-  const isFocused = useIsFocused();
   const list = subset === 'availability' ? availabilityList : subset;
 
   return {
@@ -24,8 +22,7 @@ export function useVehicleSubset(subset: VehicleSubset) {
     ),
     depotName: useAppSelector(selectActiveDepot)?.name,
     isFleetLoaded: useAppSelector(selectIsFleetLoaded),
-    // The preview is a native modal, which would cover a screen opened by a notification.
-    previewVehicleId: isFocused ? previewVehicleId : null,
+    previewVehicleId,
     setAvailabilityList,
     setPreviewVehicleId,
   };

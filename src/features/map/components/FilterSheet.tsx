@@ -16,8 +16,8 @@ import {
   type Option,
 } from '../../../shared/components';
 import {TASK_CATEGORY_ICONS} from '../../../shared/icons';
-import {useAppSelector} from '../../../store/hooks';
 import {selectMatchCount} from '../../../store/map/map.selectors';
+import {useFocusedSelector} from '../../../store/useFocusedSelector';
 import {SPACING} from '../../../theme';
 import {useMapFilter} from '../hooks/useMapFilter';
 import {BatteryRangeField} from './BatteryRangeField';
@@ -31,7 +31,7 @@ interface FilterSheetProps {
 export function FilterSheet({onClose}: FilterSheetProps) {
   const {t} = useTranslation();
   const {filter, changeFilter, toggleVehicleType, resetFilter} = useMapFilter();
-  const matchCount = useAppSelector(selectMatchCount);
+  const matchCount = useFocusedSelector(selectMatchCount);
   const taskOptions: Option<TaskCriterion>[] = [
     {value: 'off', label: t('map.filter.noTaskFilter'), icon: 'apps-outline'},
     {value: 'any', label: t('map.filter.anyTask'), icon: 'checkbox-outline'},

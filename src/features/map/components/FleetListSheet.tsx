@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '../../../domain/vehicle';
 import {OptionGrid} from '../../../shared/components';
-import {useFormat} from '../../../shared/hooks/useFormat';
 import {useAppSelector, useAppStore} from '../../../store/hooks';
 import {
   selectActiveCriterionCount,
@@ -21,7 +20,6 @@ interface FleetListSheetProps {
 /** With a filter it opens on the whole depot, so that a bulk action omits no match. */
 export function FleetListSheet({vehiclesInView, onClose}: FleetListSheetProps) {
   const {t} = useTranslation();
-  const {formatNumber} = useFormat();
   const store = useAppStore();
   const isFiltered = useAppSelector(selectActiveCriterionCount) > 0;
   const [depotVehicles] = useState(
@@ -43,7 +41,9 @@ export function FleetListSheet({vehiclesInView, onClose}: FleetListSheetProps) {
         accessibilityLabel={title}
         options={LIST_SCOPES.map(value => ({
           value,
-          label: `${t(`map.list.scope.${value}`)} · ${formatNumber(vehiclesByScope[value].length)}`,
+          label: t(`map.list.scope.${value}`, {
+            value: vehiclesByScope[value].length,
+          }),
         }))}
         value={scope}
         onChange={setScope}

@@ -13,21 +13,27 @@ interface ListButtonProps {
   onPress(): void;
 }
 
-/** Counts the vehicles in view or, while a filter is active, its matches in the whole depot. */
+/** Counts the vehicles that `FleetListSheet` opens on. */
 export function ListButton({inViewCount, onPress}: ListButtonProps) {
   const {t} = useTranslation();
   const isFiltered = useFocusedSelector(selectActiveCriterionCount) > 0;
   const matchCount = useFocusedSelector(selectMatchCount);
+
+  function getLabel(): string {
+    if (isFiltered) {
+      return t('map.matchingCount', {count: matchCount});
+    }
+    return inViewCount > 0
+      ? t('map.inViewCount', {value: inViewCount})
+      : t('map.list.scope.depot', {value: matchCount});
+  }
+
   return (
     <Button
       icon="list"
       variant="secondary"
       size="compact"
-      label={
-        isFiltered
-          ? t('map.matchingCount', {count: matchCount})
-          : t('map.inViewCount', {value: inViewCount})
-      }
+      label={getLabel()}
       onPress={onPress}
       style={styles.button}
     />

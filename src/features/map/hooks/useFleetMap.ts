@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {LatLng} from '../../../domain/geo';
@@ -32,7 +31,6 @@ export type MapSheet =
 
 export function useFleetMap() {
   const store = useAppStore();
-  const isFocused = useIsFocused();
   const status = useFocusedSelector(selectMapStatus);
   const geofence = useFocusedSelector(selectGeofence);
   const {visibleRegion, moveCamera, ...camera} = useMapCamera();
@@ -129,8 +127,7 @@ export function useFleetMap() {
       status === 'ready' &&
       visibleRegion !== null &&
       vehiclesInView.length === 0,
-    // A sheet is a native modal, which would cover the screen that replaced the map.
-    sheet: isFocused ? sheet : null,
+    sheet,
     searchText,
     hasVehicles,
     isSearching: hasVehicles && searchText.trim() !== '',

@@ -7,6 +7,7 @@ import {useFormat} from '../../../shared/hooks/useFormat';
 import {VEHICLE_TYPE_ICONS} from '../../../shared/icons';
 import {SPACING} from '../../../theme';
 import {CurrentState} from './CurrentState';
+import {SyncIndicator} from './SyncIndicator';
 
 interface PreviewHeaderProps {
   vehicle: Vehicle;
@@ -32,11 +33,14 @@ export function PreviewHeader({vehicle, nowMs}: PreviewHeaderProps) {
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <TitleBlock isLarge title={vehicle.code} />
-          <CurrentState vehicle={vehicle} />
+          <CurrentState stateId={vehicle.stateId} />
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {details.join(' · ')}
-        </AppText>
+        <View style={styles.detailsRow}>
+          <AppText variant="caption" color="textSecondary">
+            {details.join(' · ')}
+          </AppText>
+          <SyncIndicator vehicleId={vehicle.id} />
+        </View>
       </View>
     </View>
   );
@@ -52,4 +56,10 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  detailsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

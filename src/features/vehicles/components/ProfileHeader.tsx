@@ -4,6 +4,7 @@ import {IconButton, ScreenHeader} from '../../../shared/components';
 import {useFormat} from '../../../shared/hooks/useFormat';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {CurrentState} from './CurrentState';
+import {SyncIndicator} from './SyncIndicator';
 import {VehicleActions} from './VehicleActions';
 
 interface ProfileHeaderProps {
@@ -27,7 +28,11 @@ export function ProfileHeader({vehicle}: ProfileHeaderProps) {
       leading="back"
       title={vehicle.code}
       subtitle={details.join(' · ')}
-      actions={<CurrentState vehicle={vehicle} />}
+      actions={
+        <CurrentState stateId={vehicle.stateId}>
+          <SyncIndicator vehicleId={vehicle.id} />
+        </CurrentState>
+      }
     >
       <VehicleActions vehicleId={vehicle.id}>
         <IconButton

@@ -54,8 +54,8 @@ export const map = {
     filteredTitle: 'Matching vehicles',
     stackTitle: '{{value, number}} vehicles here',
     scope: {
-      inView: 'In view',
-      depot: 'Whole depot',
+      inView: 'In view · {{value, number}}',
+      depot: 'Whole depot · {{value, number}}',
     },
     emptyTitle: 'No vehicles here',
     emptyMessage: 'Move the map, or list the whole depot.',

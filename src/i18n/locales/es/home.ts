@@ -1,11 +1,11 @@
 import type {Translation} from '../en';
 
 export const home: Translation['home'] = {
-  updated: 'Act. {{time}}',
+  updated: 'Actualizado\u00A0{{time}}',
   switchDepot: 'Cambiar de base. {{depot}}, {{caption}}',
   kpis: {
     availability: 'Disponibilidad de la flota',
-    battery: 'Nivel medio de carga',
+    battery: 'Carga media',
     openTasks: 'Vehículos con tareas',
     availableOfActive_one:
       '{{availableCount, number}} de {{count, number}} vehículo',

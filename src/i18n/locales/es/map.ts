@@ -2,7 +2,7 @@ import type {Translation} from '../en';
 
 export const map: Translation['map'] = {
   search: {
-    label: 'Buscar código de vehículo',
+    label: 'Buscar por código',
     clear: 'Borrar búsqueda',
     noMatchTitle: 'Ningún vehículo con este código',
     noMatchMessage:
@@ -56,8 +56,8 @@ export const map: Translation['map'] = {
     filteredTitle: 'Vehículos filtrados',
     stackTitle: '{{value, number}} vehículos aquí',
     scope: {
-      inView: 'A la vista',
-      depot: 'Toda la base',
+      inView: 'A la vista · {{value, number}}',
+      depot: 'Toda la base · {{value, number}}',
     },
     emptyTitle: 'No hay vehículos aquí',
     emptyMessage: 'Mueve el mapa o muestra toda la base.',
@@ -70,8 +70,8 @@ export const map: Translation['map'] = {
     selectionLimit:
       'Puedes gestionar hasta {{value, number}} vehículos a la vez.',
     actOnAll: 'Gestionar los {{value, number}}',
-    actOnSelected_one: 'Gestionar {{count, number}} vehículo',
-    actOnSelected_other: 'Gestionar {{count, number}} vehículos',
+    actOnSelected_one: 'Gestionar ({{count, number}})',
+    actOnSelected_other: 'Gestionar ({{count, number}})',
   },
   status: {
     loading: 'Cargando vehículos…',

@@ -32,8 +32,8 @@ export const vehicles: Translation['vehicles'] = {
   stateSetByOther: '{{name}} cambió {{code}} a «{{state}}»',
   vehicle: 'Vehículo',
   notFound: {
-    title: 'El vehículo no está en esta base',
-    message: 'Se trasladó a otra base o se retiró de la flota.',
+    title: 'No está en esta base',
+    message: 'El vehículo se trasladó a otra base o se retiró de la flota.',
     goBack: 'Volver',
   },
 };

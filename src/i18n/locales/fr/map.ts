@@ -57,8 +57,8 @@ export const map: Translation['map'] = {
     filteredTitle: 'Véhicules filtrés',
     stackTitle: '{{value, number}} véhicules ici',
     scope: {
-      inView: 'À l’écran',
-      depot: 'Tout le dépôt',
+      inView: 'À l’écran · {{value, number}}',
+      depot: 'Tout le dépôt · {{value, number}}',
     },
     emptyTitle: 'Aucun véhicule ici',
     emptyMessage: 'Déplacez la carte ou affichez tout le dépôt.',
