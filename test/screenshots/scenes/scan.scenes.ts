@@ -1,6 +1,7 @@
 import {MAIN_BRANCH_ID, SECOND_BRANCH_ID} from '../../../dev/seed/operators';
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {MAX_BULK_VEHICLE_COUNT} from '../../../src/domain/limits';
+import {MINUTE_MS} from '../../../src/domain/time';
 import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
 
@@ -15,13 +16,19 @@ async function readVehicleCodes(admin, branchId: string, count: number) {
 
 scene('one vehicle', {}, async phone => {
   const {page, t, capture, scanCode} = phone;
-  const {clickButton, openScanner, scanVehicle} = createScanSteps(phone);
+  const {clickButton, clickControl, openScanner, scanVehicle, waitForText} =
+    createScanSteps(phone);
   await openScanner();
   await capture('scan');
 
   await scanVehicle(SHOWCASE_CODES.scooter);
   await capture('scan-vehicle');
 
+  await clickControl('radio', 'domain.state.in_transit');
+  await waitForText('common.undo');
+  await capture('scan-state-changed');
+
+  await phone.advanceTime(MINUTE_MS);
   await clickButton('scan.scanAnother');
   await clickButton('scan.torchOn');
   await scanVehicle(SHOWCASE_CODES.car);

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {IconButton, TextField} from '../../../shared/components';
+import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {createStyles, RADIUS, SPACING} from '../../../theme';
 import type {Scan} from '../hooks/useScan';
 import {BatchSummary} from './BatchSummary';
@@ -21,6 +22,7 @@ export function ScanPanel({scan}: ScanPanelProps) {
 
   return (
     <View style={styles.panel}>
+      <ScreenToastHost />
       {result?.type === 'vehicle' ? (
         <ScannedVehicle key={result.vehicle.id} vehicleId={result.vehicle.id} />
       ) : (
@@ -86,13 +88,14 @@ export function ScanPanel({scan}: ScanPanelProps) {
 const useStyles = createStyles(colors => ({
   panel: {
     flexShrink: 1,
+    paddingVertical: SPACING.md,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
-  filled: {paddingTop: SPACING.lg},
-  entry: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  filled: {paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+  entry: {paddingHorizontal: SPACING.lg},
   entryButtons: {flexDirection: 'row'},
 }));

@@ -119,8 +119,13 @@ function VehicleSummary({vehicle}: VehicleSummaryProps) {
 }
 
 const useStyles = createStyles(colors => ({
-  placeholder: {paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg},
-  summary: {flexShrink: 1, overflow: 'hidden', paddingTop: SPACING.lg},
+  placeholder: {padding: SPACING.lg, paddingTop: SPACING.xs},
+  summary: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingTop: SPACING.xs,
+    marginBottom: SPACING.md,
+  },
   group: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
   details: {paddingBottom: SPACING.md},
   actions: {

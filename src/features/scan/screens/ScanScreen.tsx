@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Screen} from '../../../shared/components';
 import {useDependencies} from '../../../shared/hooks/useDependencies';
-import {ScreenToastHost} from '../../../shared/toast/ScreenToastHost';
 import {createStyles} from '../../../theme';
 import {CameraProblemNotice} from '../components/CameraProblemNotice';
 import {ScanControls} from '../components/ScanControls';
@@ -20,7 +19,10 @@ export function ScanScreen() {
   const {CodeScannerView} = useDependencies().views;
   const scan = useScan();
   const {camera, batch, result, typedText} = scan;
-  const isAwaitingScan = result?.type !== 'vehicle' && typedText === '';
+  const isAwaitingScan =
+    result?.type !== 'vehicle' &&
+    typedText === '' &&
+    !(batch.isEnabled && batch.isFull);
 
   function renderGuidance() {
     return camera.problem ? (
@@ -48,6 +50,7 @@ export function ScanScreen() {
               onUnavailable={camera.reportUnavailable}
             />
           )}
+          {!isAwaitingScan && <View style={styles.scrim} />}
         </View>
         <View style={styles.guidance}>
           {isAwaitingScan && renderGuidance()}
@@ -69,5 +72,6 @@ const useStyles = createStyles(colors => ({
     width: '100%',
     backgroundColor: colors.headerBackground,
   },
+  scrim: {flex: 1, pointerEvents: 'none', backgroundColor: colors.mediaOverlay},
   guidance: {flex: 1, overflow: 'hidden', pointerEvents: 'box-none'},
 }));
