@@ -146,6 +146,16 @@ describe('lock sheet failures', () => {
     expect(lock.executedActions).toEqual([]);
   });
 
+  it('does not call the keys valid when the vehicle says they expired', async () => {
+    const {bluetooth} = await renderLockSheet();
+    bluetooth.vehicleClockOffsetMs.set(DAY_MS);
+
+    await pressButton('Unlock');
+
+    await screen.findByText(REFRESH_KEYS);
+    expect(screen.queryByText(/^Offline keys valid/)).toBeNull();
+  });
+
   it('ends the scan after its timeout', async () => {
     const {phone, bluetooth} = await renderLockSheet();
     const createLink = jest.spyOn(bluetooth, 'createLink');

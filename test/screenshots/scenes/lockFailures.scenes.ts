@@ -30,6 +30,11 @@ const DEVICE_FAULTS = [
   ],
 ] as const;
 
+const REGISTRATION_FAULTS = [
+  ['lock-key-rejected', 'keyRejected', {bleKeyRef: 'key-of-another-lock'}],
+  ['lock-not-fitted', 'noLock', {bleId: ''}],
+] as const;
+
 async function captureFailure(
   context: ScenarioContext,
   name: string,
@@ -58,17 +63,15 @@ scene('device faults', {device: {areLocksJammed: true}}, async context => {
   }
 });
 
-scene('lock registration', {}, async context => {
-  const {ref} = await findVehicleDocument(context, CODE);
-  await ref.update({bleKeyRef: 'key-of-another-lock'});
-  await openLockSheet(context, CODE);
-  await captureFailure(context, 'lock-key-rejected', 'keyRejected');
-
-  await ref.update({bleId: '', code: 'SC-0001'});
-  await reopenLockSheet(context);
-  await context.page.getByRole('heading', {name: 'SC-0001'}).last().waitFor();
-  await captureFailure(context, 'lock-not-fitted', 'noLock');
-});
+for (const [name, reason, fields] of REGISTRATION_FAULTS) {
+  scene(name, {user: null}, async context => {
+    const {ref} = await findVehicleDocument(context, CODE);
+    await ref.update(fields);
+    await context.signIn('technician');
+    await openLockSheet(context, CODE);
+    await captureFailure(context, name, reason);
+  });
+}
 
 scene('busy', {device: {areVehiclesInRange: false}}, async context => {
   await openVehiclePreview(context, CODE);

@@ -17,7 +17,9 @@ export function LockProgressView({progress}: LockProgressViewProps) {
   return (
     <>
       <LockStatusIcon
-        icon={FILLED_ACTION_ICONS[progress.action]}
+        icon={
+          isRunning ? FILLED_ACTION_ICONS[progress.action] : {mdi: 'check-bold'}
+        }
         tone={isRunning ? 'primary' : 'functional'}
         isAnimated={isRunning}
       />

@@ -24,6 +24,9 @@ export function LockSheet({vehicle, onClose}: LockSheetProps) {
   const {t} = useTranslation();
   const {state, isOffline, requestAction, runAction} = useLockSheet(vehicle);
   const {code, type} = vehicle;
+  // The vehicle's clock decides, and can contradict the expiry on the phone.
+  const isKeyExpired =
+    state?.status === 'failed' && state.reason === 'keyExpired';
 
   return (
     <Sheet
@@ -69,7 +72,7 @@ export function LockSheet({vehicle, onClose}: LockSheetProps) {
       {state && state.status !== 'rented' && (
         <LockProgressView progress={state} />
       )}
-      <KeyExpiryNote />
+      {!isKeyExpired && <KeyExpiryNote />}
     </Sheet>
   );
 }

@@ -29,7 +29,8 @@ export const swap: Translation['swap'] = {
   },
   notStarted: {
     title: 'Échange non commencé',
-    message: 'Le lancer vous attribue la tâche et ouvre la trappe de batterie.',
+    message:
+      'Au lancement, la tâche vous est attribuée et la trappe de batterie s’ouvre.',
   },
   revoked: {
     title: 'Cet échange ne vous est plus attribué',
