@@ -2,6 +2,7 @@ import {MAIN_BRANCH_ID} from '../../../dev/seed/operators';
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
+import {findVehicleDocument} from '../../browser/vehicleScreens';
 
 const {available, car, ebike, moped, rented, scooter} = SHOWCASE_CODES;
 const CODES = [scooter, ebike, moped, car, rented, available];
@@ -43,4 +44,17 @@ scene('only rented vehicles', {}, async phone => {
   await phone.setDevice({network: 'offline'});
   await clickButton('map.list.actOnSelected', {count: 1});
   await phone.capture('bulk-all-rented');
+});
+
+scene('partial failure', {}, async phone => {
+  const {clickButton, clickControl, scanBatch} = createScanSteps(phone);
+  await scanBatch([scooter, ebike, available]);
+  await clickButton('map.list.actOnSelected', {count: 3});
+  await phone.setDevice({network: 'offline'});
+  await (await findVehicleDocument(phone, available)).ref.delete();
+  await clickControl('radio', 'domain.state.in_transit');
+
+  await phone.setDevice({network: 'online'});
+  await phone.page.getByText(new RegExp(`^${available}\\s?:`)).waitFor();
+  await phone.capture('bulk-partial-failure');
 });

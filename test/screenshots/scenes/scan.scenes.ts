@@ -71,8 +71,16 @@ scene('lookup', {user: 'supervisor', branchId: MAIN_BRANCH_ID}, async phone => {
   await waitForText('scan.lookup.switch', {depot: 'Hyde Park'});
   await capture('scan-other-branch');
 
+  await phone.delayRequests(/:runQuery|Listen/);
   await clickButton('scan.lookup.switch', {depot: 'Hyde Park'});
-  await phone.page.getByRole('heading', {name: code}).waitFor();
+  await waitForText('scan.loadingDepot.title');
+  await capture('scan-loading-depot');
+
+  await phone.setDevice({network: 'offline'});
+  await clickButton('scan.scanAnother');
+  await scanCode('SC-2001');
+  await waitForText('scan.lookup.notLoaded.title', {code: 'SC-2001'});
+  await capture('scan-depot-not-loaded');
 });
 
 scene(

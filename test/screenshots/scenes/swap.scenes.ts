@@ -69,6 +69,20 @@ scene('bay left open', {}, async phone => {
   await phone.capture('swap-bay-left-open');
 });
 
+scene('last swap', {}, async phone => {
+  const {clickButton, startSwap, waitForText} = createScanSteps(phone);
+  const {docs} = await phone.admin.firestore
+    .collection('tasks')
+    .where('category', '==', 'battery_swap')
+    .where('status', 'in', ['open', 'in_progress'])
+    .get();
+  await Promise.all(docs.map(({ref}) => ref.update({assigneeId: 'colleague'})));
+  await startSwap(SHOWCASE_CODES.available);
+  await clickButton('common.done');
+  await waitForText('swap.next.none');
+  await phone.capture('swap-completed-last');
+});
+
 scene('rented', {}, async phone => {
   const {startSwap, waitForText} = createScanSteps(phone);
   await startSwap(SHOWCASE_CODES.rented);

@@ -24,12 +24,10 @@ export function LockSheetFooter({
   if (state?.status === 'confirmed') {
     return <Button label={t('common.done')} onPress={onClose} />;
   }
-  const isCancellable =
-    state?.status === 'rented' || state?.status === 'running';
   return (
     <ButtonRow>
       <Button
-        label={t(isCancellable ? 'common.cancel' : 'common.close')}
+        label={t(state?.status === 'failed' ? 'common.close' : 'common.cancel')}
         variant="secondary"
         onPress={guardPress(onClose)}
       />

@@ -7,7 +7,7 @@ import {selectActiveDepot} from '../../../store/directory/directory.selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {createStyles, SPACING} from '../../../theme';
 
-/** One line, so that a result and the viewfinder both fit on a small phone. */
+/** One row, so that a result and the viewfinder both fit on a small phone. */
 export function ScanHeader() {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function ScanHeader() {
         variant="captionStrong"
         color="onMedia"
         align="right"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.depot}
       >
         {depotName}

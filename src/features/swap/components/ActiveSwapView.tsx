@@ -25,7 +25,7 @@ export function ActiveSwapView({vehicle, ...options}: ActiveSwapViewProps) {
         footer={<LockButton vehicleId={vehicle.id} />}
       >
         <EmptyState
-          illustration={{icon: 'git-compare-outline'}}
+          illustration={{icon: {mdi: 'account-switch'}}}
           tone="service"
           title={t('swap.revoked.title')}
           message={t('swap.revoked.message')}

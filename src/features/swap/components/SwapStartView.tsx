@@ -29,17 +29,6 @@ export function SwapStartView({vehicle, onStarted}: SwapStartViewProps) {
     />
   );
 
-  if (plan.type === 'notSwappable') {
-    return (
-      <SwapLayout vehicle={vehicle} footer={cancelButton}>
-        <EmptyState
-          illustration={{vehicleType: vehicle.type}}
-          title={t('swap.notSwappable.title')}
-          message={t('swap.notSwappable.message')}
-        />
-      </SwapLayout>
-    );
-  }
   if (plan.type === 'assignedToOther') {
     const {id, assigneeId, status} = plan.task;
     return (

@@ -38,13 +38,13 @@ export const bulk = {
     submit_other: 'Create {{count, number}} tasks',
     nothingToCreate: 'No tasks to create',
     duplicates_one:
-      'Skipping {{count, number}} that already has this task: {{codes}}',
+      'Skipping {{count, number}} that already has this task:\n{{codes}}',
     duplicates_other:
-      'Skipping {{count, number}} that already have this task: {{codes}}',
+      'Skipping {{count, number}} that already have this task:\n{{codes}}',
     inapplicable_one:
-      'Skipping {{count, number}} without a swappable battery: {{codes}}',
+      'Skipping {{count, number}} without a swappable battery:\n{{codes}}',
     inapplicable_other:
-      'Skipping {{count, number}} without a swappable battery: {{codes}}',
+      'Skipping {{count, number}} without a swappable battery:\n{{codes}}',
     created_one: '{{count, number}} task created.',
     created_other: '{{count, number}} tasks created.',
     assigned_one: '{{count, number}} task assigned to {{name}}.',

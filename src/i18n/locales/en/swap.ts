@@ -8,10 +8,6 @@ export const swap = {
     open: 'Opening the battery bay',
     lock: 'Locking the vehicle',
   },
-  notSwappable: {
-    title: 'This battery cannot be swapped',
-    message: 'It is built in. Take the vehicle to a charger instead.',
-  },
   assigned: {
     title: 'Assigned to {{name}}',
     startedTitle: '{{name}} has started this swap',

@@ -22,11 +22,11 @@ export const bulk: Translation['bulk'] = {
       'Inclúyelo con el interruptor de arriba para cambiar su estado.',
     allRentedHint_other:
       'Inclúyelos con el interruptor de arriba para cambiar su estado.',
-    applied_one: '{{count, number}} vehículo pasa a {{state}}.',
-    applied_other: '{{count, number}} vehículos pasan a {{state}}.',
+    applied_one: '{{count, number}} vehículo pasa a «{{state}}».',
+    applied_other: '{{count, number}} vehículos pasan a «{{state}}».',
     excluded_one: 'Se omite {{count, number}} alquilado.',
     excluded_other: 'Se omiten {{count, number}} alquilados.',
-    unchanged: 'Nada que cambiar: el estado ya es {{state}}.',
+    unchanged: 'Nada que cambiar: el estado ya es «{{state}}».',
     restored_one: '{{count, number}} vehículo vuelve a su estado anterior.',
     restored_other: '{{count, number}} vehículos vuelven a su estado anterior.',
     superseded_one:
@@ -40,13 +40,13 @@ export const bulk: Translation['bulk'] = {
     submit_other: 'Crear {{count, number}} tareas',
     nothingToCreate: 'No hay tareas que crear',
     duplicates_one:
-      'Se omite {{count, number}} que ya tiene esta tarea: {{codes}}',
+      'Se omite {{count, number}} que ya tiene esta tarea:\n{{codes}}',
     duplicates_other:
-      'Se omiten {{count, number}} que ya tienen esta tarea: {{codes}}',
+      'Se omiten {{count, number}} que ya tienen esta tarea:\n{{codes}}',
     inapplicable_one:
-      'Se omite {{count, number}} sin batería extraíble: {{codes}}',
+      'Se omite {{count, number}} sin batería extraíble:\n{{codes}}',
     inapplicable_other:
-      'Se omiten {{count, number}} sin batería extraíble: {{codes}}',
+      'Se omiten {{count, number}} sin batería extraíble:\n{{codes}}',
     created_one: '{{count, number}} tarea creada.',
     created_other: '{{count, number}} tareas creadas.',
     assigned_one: '{{count, number}} tarea asignada a {{name}}.',

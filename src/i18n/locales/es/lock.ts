@@ -21,7 +21,7 @@ export const lock: Translation['lock'] = {
       confirmed: '{{code}} desbloqueado',
     },
     open_battery: {
-      label: 'Abrir el compartimento de la batería',
+      label: 'Abrir el compartimento',
       confirm: 'Sí, abrir',
       title: '{{code}}: abrir compartimento',
       running: '{{code}}: abriendo',

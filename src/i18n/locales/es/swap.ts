@@ -10,10 +10,6 @@ export const swap: Translation['swap'] = {
     open: 'Abriendo el compartimento',
     lock: 'Bloqueando el vehículo',
   },
-  notSwappable: {
-    title: 'Esta batería no se puede cambiar',
-    message: 'Es fija. Lleva el vehículo a un cargador.',
-  },
   assigned: {
     title: 'Asignado a {{name}}',
     startedTitle: '{{name}} ya inició este cambio',
@@ -48,10 +44,10 @@ export const swap: Translation['swap'] = {
       'Pon una cargada y cierra el compartimento. Al terminar, el vehículo se bloquea.',
   },
   openManually: 'Abrir a mano',
-  finishManually: 'Terminar a mano',
+  finishManually: 'Acabar a mano',
   manualHint: {
-    open: 'También puedes abrir el compartimento, cambiar la batería y terminar a mano.',
-    lock: 'Comprueba la cerradura y el compartimento antes de terminar a mano.',
+    open: 'También puedes abrir el compartimento, cambiar la batería y acabar a mano.',
+    lock: 'Comprueba la cerradura y el compartimento antes de acabar a mano.',
   },
   summary: {
     title: 'Cambio completado',

@@ -40,13 +40,13 @@ export const bulk: Translation['bulk'] = {
     submit_other: 'Créer {{count, number}} tâches',
     nothingToCreate: 'Aucune tâche à créer',
     duplicates_one:
-      '{{count, number}} ignoré, qui a déjà cette tâche\u00A0: {{codes}}',
+      '{{count, number}} ignoré, qui a déjà cette tâche\u00A0:\n{{codes}}',
     duplicates_other:
-      '{{count, number}} ignorés, qui ont déjà cette tâche\u00A0: {{codes}}',
+      '{{count, number}} ignorés, qui ont déjà cette tâche\u00A0:\n{{codes}}',
     inapplicable_one:
-      '{{count, number}} ignoré, sans batterie amovible\u00A0: {{codes}}',
+      '{{count, number}} ignoré, sans batterie amovible\u00A0:\n{{codes}}',
     inapplicable_other:
-      '{{count, number}} ignorés, sans batterie amovible\u00A0: {{codes}}',
+      '{{count, number}} ignorés, sans batterie amovible\u00A0:\n{{codes}}',
     created_one: '{{count, number}} tâche créée.',
     created_other: '{{count, number}} tâches créées.',
     assigned_one: '{{count, number}} tâche attribuée à {{name}}.',

@@ -10,10 +10,6 @@ export const swap: Translation['swap'] = {
     open: 'Ouverture de la trappe',
     lock: 'Verrouillage du véhicule',
   },
-  notSwappable: {
-    title: 'Cette batterie ne s’échange pas',
-    message: 'Elle est intégrée. Conduisez le véhicule à une borne.',
-  },
   assigned: {
     title: 'Attribué à {{name}}',
     startedTitle: '{{name}} a commencé cet échange',
