@@ -55,7 +55,6 @@ export function ScanScreen() {
         <View style={styles.guidance}>
           {isAwaitingScan && renderGuidance()}
         </View>
-        <ScreenToastHost />
       </View>
       <ScanControls scan={scan} />
       <ScanPanel scan={scan} />
