@@ -109,6 +109,14 @@ describe('DateTimePicker on iOS', () => {
     expect(onConfirm.mock.calls).toEqual([[SELECTED_DATE.getTime()]]);
   });
 
+  it('uses a 24-hour locale for English', () => {
+    renderPicker('ios');
+
+    const picker = screen.UNSAFE_getByType('NativeDateTimePicker');
+
+    expect(picker.props.locale).toBe('en-GB');
+  });
+
   it('cancels with Close', () => {
     const {onCancel} = renderPicker('ios');
 
