@@ -44,8 +44,8 @@ export async function dragPhotos(screen: Screen, photoCount: number) {
   const y = ((await photo.boundingBox())?.y ?? 0) + 20;
   await mouse.move(320, y);
   await mouse.down();
-  await mouse.move(30, y, {steps: 10});
-  await mouse.move(32, y, {steps: 20});
+  await mouse.move(40, y, {steps: 10});
+  await mouse.move(30, y, {steps: 30});
   await mouse.up();
 }
 

@@ -89,7 +89,7 @@ scene('photo download error', {}, async phone => {
   await openDamageTab(phone, SHOWCASE_CODES.car);
   await getText(phone, 'damage.status.pending').click();
   await getButton(phone, 'photos.open', {position: 1, photoCount: 2}).click();
-  await getText(phone, 'photos.status.failed').waitFor();
+  await getText(phone, 'photos.downloadFailed').waitFor();
   await phone.capture('damage-viewer-error');
 });
 

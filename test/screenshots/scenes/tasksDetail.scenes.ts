@@ -126,7 +126,8 @@ scene('cancelled with a draft', {}, async context => {
 
   await getTaskRow(context, 'battery_swap').click();
   await fillCompletion(context);
-  await ref.update({status: 'cancelled', cancelledBy: 'dana'});
+  const {uid} = await context.admin.auth.getUserByEmail('dana@example.com');
+  await ref.update({status: 'cancelled', cancelledBy: uid});
   await waitForText(context, t('tasks.field.cancelledBy'));
   await page.mouse.wheel(0, 1000);
   await capture('tasks-detail-cancelled');

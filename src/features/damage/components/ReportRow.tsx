@@ -32,7 +32,7 @@ export function ReportRow({report, showsVehicle, onPress}: ReportRowProps) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {showsVehicle ? `${report.vehicleCode} · ${area}` : area}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {`${formatAge(report.createdAt, nowMs)} · ${getOperatorName(report.reporterId)}`}
         </AppText>
         <View style={styles.pills}>

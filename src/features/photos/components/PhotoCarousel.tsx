@@ -41,19 +41,20 @@ export function PhotoCarousel({
   const {status, sources, renewUrls, openViewer, viewerProps} =
     useViewablePhotos(photoIds);
   const [currentIndex, setCurrentIndex] = useState(0);
-  const isScrolling = useRef(false);
+  const isDragged = useRef(false);
   const photoWidth = thumbnailWidth ?? contentWidth;
   const itemSize = photoWidth + SPACING.sm;
   const width = thumbnailWidth ? contentWidth + SPACING.lg : itemSize;
   const photoCount = sources.length;
 
-  function handleScrollEnd(index: number) {
-    isScrolling.current = false;
-    setCurrentIndex(index);
+  /** Observes the start of a touch without claiming it. */
+  function resetDrag() {
+    isDragged.current = false;
+    return false;
   }
 
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={resetDrag}>
       {status === 'ok' ? (
         <GestureHandlerRootView style={styles.carousel}>
           <Carousel
@@ -69,15 +70,15 @@ export function PhotoCarousel({
             }
             scrollEnabled={photoCount > 1}
             onConfigurePanGesture={configurePanGesture}
-            onScrollStart={() => (isScrolling.current = true)}
-            onSnapToItem={handleScrollEnd}
+            onScrollStart={() => (isDragged.current = true)}
+            onSnapToItem={setCurrentIndex}
             style={{width, height}}
             renderItem={({item, index}) => (
               <PhotoButton
                 uri={thumbnailWidth ? item.thumbnailUri : item.uri}
                 index={index}
                 photoCount={photoCount}
-                onPress={() => !isScrolling.current && openViewer(index)}
+                onPress={() => !isDragged.current && openViewer(index)}
                 style={{width: photoWidth, height}}
               />
             )}

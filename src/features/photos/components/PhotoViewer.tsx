@@ -3,12 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import {IconButton, type IconName} from '../../../shared/components';
+import {
+  AppText,
+  Button,
+  Icon,
+  IconButton,
+  type IconName,
+} from '../../../shared/components';
 import {SPACING, useTheme} from '../../../theme';
 import {usePhotoZoom} from '../hooks/usePhotoZoom';
 import type {PhotoSource} from '../photos.types';
 import {MediaModal} from './MediaModal';
-import {PhotoPlaceholder} from './PhotoPlaceholder';
 
 const ZOOM_FACTOR = 2;
 
@@ -94,11 +99,21 @@ export function PhotoViewer({
       }
     >
       {uri === failedUri ? (
-        <View style={styles.viewport}>
-          <PhotoPlaceholder
-            status="failed"
-            height={96}
-            onRetry={retryDownload}
+        <View style={[styles.viewport, styles.error]}>
+          <Icon
+            name={{mdi: 'image-broken-variant'}}
+            size={44}
+            color="onMedia"
+          />
+          <AppText variant="heading" color="onMedia" align="center">
+            {t('photos.downloadFailed')}
+          </AppText>
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            variant="accent"
+            onPress={retryDownload}
+            style={styles.retry}
           />
         </View>
       ) : (
@@ -137,6 +152,8 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   viewport: {flex: 1, justifyContent: 'center', padding: SPACING.lg},
+  error: {alignItems: 'center', gap: SPACING.lg},
+  retry: {minWidth: 180},
   controls: {flexDirection: 'row', gap: SPACING.sm},
   control: {flex: 1, height: 60},
 });

@@ -101,5 +101,5 @@ export function SecondaryTaskActions({
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  button: {flexGrow: 1, flexBasis: '40%'},
+  button: {flexGrow: 1, minWidth: '48%'},
 });

@@ -46,7 +46,7 @@ export function TaskFields({
         ) : null}
         <OptionGrid
           accessibilityLabel={t('tasks.field.category')}
-          columnCount={4}
+          columnCount={3}
           options={getOrderedCategories(vehicleType).map(category => ({
             value: category,
             label: t(`domain.taskCategory.${category}`),

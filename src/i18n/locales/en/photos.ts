@@ -14,6 +14,7 @@ export const photos = {
   next: 'Next photo',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  downloadFailed: 'This photo could not be loaded.',
   cameraDenied: 'Camera access is off. You can still use the gallery.',
   allowCamera: 'Allow',
   lastRental: 'Last rental',

@@ -102,7 +102,7 @@ export const damage: Translation['damage'] = {
     chooseSeverity: 'Elige la gravedad',
     approveAs: {
       minor: 'Aprobar como leve',
-      moderate: 'Aprobar como moderado',
+      moderate: 'Aprobar como medio',
       severe: 'Aprobar como grave',
       critical: 'Aprobar como crítico',
     },
@@ -176,7 +176,7 @@ export const damage: Translation['damage'] = {
     },
     glass: {
       name: 'Cristales',
-      hint: 'Sin impactos; el limpiaparabrisas funciona',
+      hint: 'Sin impactos; escobillas en buen estado',
     },
     helmets: {
       name: 'Cascos',

@@ -86,7 +86,7 @@ export const domain: Translation['domain'] = {
   },
   severity: {
     minor: 'Leve',
-    moderate: 'Moderado',
+    moderate: 'Medio',
     severe: 'Grave',
     critical: 'Crítico',
   },

@@ -16,6 +16,7 @@ export const photos: Translation['photos'] = {
   next: 'Foto siguiente',
   zoomIn: 'Ampliar',
   zoomOut: 'Reducir',
+  downloadFailed: 'No se pudo cargar esta foto.',
   cameraDenied: 'Sin acceso a la cámara. Puedes usar la galería.',
   allowCamera: 'Permitir',
   lastRental: 'Último alquiler',

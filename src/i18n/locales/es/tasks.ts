@@ -3,16 +3,17 @@ import type {Translation} from '../en';
 export const tasks: Translation['tasks'] = {
   list: {
     title: 'Tareas abiertas',
-    subtitleByDistance: '{{taskCount, number}} en {{depot}} · por cercanía',
-    subtitleByUrgency: '{{taskCount, number}} en {{depot}} · por urgencia',
+    subtitleByDistance:
+      '{{taskCount, number}} en {{depot}} · por\u00A0cercanía',
+    subtitleByUrgency: '{{taskCount, number}} en {{depot}} · por\u00A0urgencia',
     radar: 'Radar',
     all: 'Todas',
     mine: 'Mías',
-    anyCategory: 'Categoría',
+    anyCategory: 'Todo tipo',
     categoryFilter: 'Filtrar por categoría',
     emptyTitle: 'No hay tareas abiertas.',
     emptyMessage:
-      'Todo hecho. Para añadir una tarea, abre el perfil de un vehículo.',
+      'Todo hecho. Para añadir una tarea, abre la ficha de un vehículo.',
     emptyOfflineMessage:
       'Las tareas nuevas de esta base aparecerán aquí en cuanto vuelvas a tener conexión.',
     openMap: 'Abrir el mapa',
@@ -24,10 +25,9 @@ export const tasks: Translation['tasks'] = {
     notLoadedTitle: 'Lista de tareas sin cargar',
   },
   location: {
-    denied: 'Permite la ubicación para ver primero las tareas más cercanas.',
+    denied: 'Permite la ubicación para ordenar por cercanía.',
     deniedAction: 'Permitir',
-    servicesOff:
-      'Activa la ubicación para ver primero las tareas más cercanas.',
+    servicesOff: 'Activa la ubicación para ordenar por cercanía.',
     servicesOffAction: 'Activar',
   },
   row: {
@@ -94,7 +94,7 @@ export const tasks: Translation['tasks'] = {
     completionPlaceholder: 'Opcional. ¿Qué has hecho o visto?',
     unassigned: 'Sin asignar',
     notStarted: 'Sin iniciar',
-    started: 'Trabajando en ella',
+    started: 'En curso',
     released: 'Liberada: {{reason}}',
     failedTitle: 'No se pudo cargar la tarea',
   },
@@ -133,7 +133,7 @@ export const tasks: Translation['tasks'] = {
   },
   toast: {
     created: 'Tarea creada para {{code}}.',
-    completed: 'Tarea completada: {{category}}.',
+    completed: '{{category}}: hecho.',
     released: 'Tarea liberada: {{reason}}.',
     assigned: 'Asignada a {{name}}.',
     unassigned: 'Cualquiera de la base puede hacer esta tarea.',

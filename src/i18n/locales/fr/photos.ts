@@ -16,6 +16,7 @@ export const photos: Translation['photos'] = {
   next: 'Photo suivante',
   zoomIn: 'Agrandir',
   zoomOut: 'Réduire',
+  downloadFailed: 'Impossible de charger cette photo.',
   cameraDenied:
     'L’accès à la caméra est désactivé. La galerie reste disponible.',
   allowCamera: 'Autoriser',

@@ -8,7 +8,7 @@ export const tasks: Translation['tasks'] = {
     radar: 'Radar',
     all: 'Toutes',
     mine: 'À moi',
-    anyCategory: 'Catégorie',
+    anyCategory: 'Tous types',
     categoryFilter: 'Filtrer par catégorie',
     emptyTitle: 'Aucune tâche ouverte.',
     emptyMessage:
@@ -133,7 +133,7 @@ export const tasks: Translation['tasks'] = {
   },
   toast: {
     created: 'Tâche créée pour {{code}}.',
-    completed: 'Tâche terminée\u00A0: {{category}}.',
+    completed: '{{category}}\u00A0: c’est fait.',
     released: 'Tâche libérée\u00A0: {{reason}}.',
     assigned: 'Attribuée à {{name}}.',
     unassigned: 'Toute l’équipe peut prendre cette tâche.',
