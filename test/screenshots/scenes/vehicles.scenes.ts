@@ -50,6 +50,7 @@ scene('offline changes', {}, async context => {
   const undoButton = page.getByRole('button', {name: t('common.undo')});
   await openLoadedPreview(context, SHOWCASE_CODES.scooter);
   await setDevice({network: 'offline'});
+  await capture('vehicle-preview-offline');
 
   await getStateOption(context, 'in_transit').click();
   await undoButton.waitFor();
