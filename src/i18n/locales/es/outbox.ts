@@ -23,7 +23,7 @@ export const outbox: Translation['outbox'] = {
   command: {
     stateChange: 'Cambiar a {{state}}',
     taskCreate: 'Nueva tarea: {{category}}',
-    start: 'Empezar: {{category}}',
+    start: 'Iniciar: {{category}}',
     complete: 'Completar: {{category}}',
     release: 'Liberar: {{category}}',
     assign: 'Asignar: {{category}}',
@@ -73,7 +73,7 @@ export const outbox: Translation['outbox'] = {
     unassigned: 'La tarea está abierta y sin asignar ({{time}}).',
   },
   attachedPhoto: 'Foto adjunta',
-  reapply: 'Volver a aplicar',
+  reapply: 'Reaplicar',
   retryAll: 'Reintentar todo',
   discard: 'Descartar',
   discardTitle: '¿Descartar este cambio?',
