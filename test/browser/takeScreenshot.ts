@@ -2,11 +2,11 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Page} from 'playwright-core';
 
-const MAX_FRAME_COUNT = 8;
+const TRANSITION_TIMEOUT_MS = 1500;
 
 /**
  * Saves the first frame that equals its predecessor, so transitions have
- * ended. A screen with an endless animation is saved after `MAX_FRAME_COUNT`.
+ * ended. A screen with an endless animation is saved after `TRANSITION_TIMEOUT_MS`.
  */
 export async function takeScreenshot(
   page: Page,
@@ -19,7 +19,8 @@ export async function takeScreenshot(
       [...document.images].every(image => image.complete),
   );
   let frame = await page.screenshot();
-  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+  const deadline = Date.now() + TRANSITION_TIMEOUT_MS;
+  while (Date.now() < deadline) {
     const previousFrame = frame;
     frame = await page.screenshot();
     if (frame.equals(previousFrame)) {
