@@ -1,9 +1,4 @@
-import {
-  createCategoryCounts,
-  getStateCategory,
-  type CategoryCounts,
-  type StateId,
-} from './vehicleState';
+import {getStateIds, type CategoryCounts, type StateId} from './vehicleState';
 
 export interface DepotKpis {
   vehicleCount: number;
@@ -17,41 +12,47 @@ export interface DepotKpis {
   categoryCounts: CategoryCounts;
 }
 
-export interface BatteryTotals {
-  /** Vehicles with a known battery level. */
-  levelCount: number;
-  levelSum: number;
-}
-
-export interface DepotTotals {
-  vehicleCountByStateId: ReadonlyMap<StateId, number>;
-  battery: BatteryTotals;
-  openTaskVehicleCount: number;
-  availableStateIds: StateId[];
+export interface DepotAggregator {
+  countVehicles(): Promise<number>;
+  countVehiclesInStates(stateIds: readonly StateId[]): Promise<number>;
+  countOpenTaskVehicles(): Promise<number>;
+  /** Covers the vehicles with a known battery level. */
+  sumBatteryLevels(): Promise<{levelCount: number; levelSum: number}>;
 }
 
 function divideToOneDecimal(dividend: number, divisor: number): number | null {
   return divisor === 0 ? null : Math.round((dividend * 10) / divisor) / 10;
 }
 
-export function computeDepotKpis({
-  vehicleCountByStateId,
-  battery,
-  openTaskVehicleCount,
-  availableStateIds,
-}: DepotTotals): DepotKpis {
-  const categoryCounts = createCategoryCounts();
-  let vehicleCount = 0;
-  let availableCount = 0;
-  for (const [stateId, stateCount] of vehicleCountByStateId) {
-    categoryCounts[getStateCategory(stateId)] += stateCount;
-    vehicleCount += stateCount;
-    if (stateId !== 'retired' && availableStateIds.includes(stateId)) {
-      availableCount += stateCount;
-    }
-  }
-  const activeCount =
-    vehicleCount - (vehicleCountByStateId.get('retired') ?? 0);
+export async function computeDepotKpis(
+  aggregator: DepotAggregator,
+  availableStateIds: StateId[],
+): Promise<DepotKpis> {
+  const {countVehiclesInStates} = aggregator;
+  const [
+    vehicleCount,
+    openTaskVehicleCount,
+    battery,
+    retiredCount,
+    availableCount,
+    functional,
+    service,
+    location,
+    problem,
+  ] = await Promise.all([
+    aggregator.countVehicles(),
+    aggregator.countOpenTaskVehicles(),
+    aggregator.sumBatteryLevels(),
+    countVehiclesInStates(['retired']),
+    countVehiclesInStates(availableStateIds.filter(id => id !== 'retired')),
+    countVehiclesInStates(getStateIds('functional')),
+    countVehiclesInStates(getStateIds('service')),
+    countVehiclesInStates(getStateIds('location')),
+    countVehiclesInStates(getStateIds('problem')),
+  ]);
+  const activeCount = vehicleCount - retiredCount;
+  // The remainder includes vehicles with a missing or unrecognised `stateId`.
+  const other = vehicleCount - functional - service - location - problem;
 
   return {
     vehicleCount,
@@ -61,6 +62,6 @@ export function computeDepotKpis({
     availabilityPct: divideToOneDecimal(availableCount * 100, activeCount),
     averageBatteryPct: divideToOneDecimal(battery.levelSum, battery.levelCount),
     openTaskVehicleCount,
-    categoryCounts,
+    categoryCounts: {functional, service, location, problem, other},
   };
 }

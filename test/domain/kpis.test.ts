@@ -1,13 +1,21 @@
 import {computeDepotKpis} from '../../src/domain/kpis';
 
-function computeKpis(countsByStateId, overrides = {}) {
-  return computeDepotKpis({
-    vehicleCountByStateId: new Map(Object.entries(countsByStateId)),
-    battery: {levelCount: 0, levelSum: 0},
-    openTaskVehicleCount: 0,
-    availableStateIds: ['available'],
-    ...overrides,
-  });
+function computeKpis(
+  countsByStateId,
+  {
+    battery = {levelCount: 0, levelSum: 0},
+    availableStateIds = ['available'],
+  } = {},
+) {
+  const countVehiclesInStates = async stateIds =>
+    stateIds.reduce((sum, stateId) => sum + (countsByStateId[stateId] ?? 0), 0);
+  const aggregator = {
+    countVehicles: () => countVehiclesInStates(Object.keys(countsByStateId)),
+    countVehiclesInStates,
+    countOpenTaskVehicles: async () => 0,
+    sumBatteryLevels: async () => battery,
+  };
+  return computeDepotKpis(aggregator, availableStateIds);
 }
 
 describe('computeDepotKpis', () => {
@@ -19,12 +27,12 @@ describe('computeDepotKpis', () => {
     [{damaged: 1}, 0],
     [{retired: 1}, null],
     [{}, null],
-  ])('gives states %j an availability of %p', (counts, expectedPct) => {
-    expect(computeKpis(counts).availabilityPct).toBe(expectedPct);
+  ])('gives states %j an availability of %p', async (counts, expectedPct) => {
+    expect((await computeKpis(counts)).availabilityPct).toBe(expectedPct);
   });
 
-  it('counts the states that the operator defines as available, except retired', () => {
-    const kpis = computeKpis(
+  it('counts the states that the operator defines as available, except retired', async () => {
+    const kpis = await computeKpis(
       {charging: 1, available: 1, retired: 1},
       {availableStateIds: ['charging', 'retired']},
     );
@@ -36,12 +44,19 @@ describe('computeDepotKpis', () => {
     [{levelCount: 2, levelSum: 121}, 60.5],
     [{levelCount: 1, levelSum: 0}, 0],
     [{levelCount: 0, levelSum: 0}, null],
-  ])('averages battery totals %j to %p', (battery, expectedPct) => {
-    expect(computeKpis({}, {battery}).averageBatteryPct).toBe(expectedPct);
+  ])('averages battery totals %j to %p', async (battery, expectedPct) => {
+    expect((await computeKpis({}, {battery})).averageBatteryPct).toBe(
+      expectedPct,
+    );
   });
 
-  it('counts every vehicle in its state category', () => {
-    const kpis = computeKpis({in_rental: 1, damaged: 2, lost: 1, retired: 1});
+  it('counts every vehicle in its state category', async () => {
+    const kpis = await computeKpis({
+      in_rental: 1,
+      damaged: 2,
+      lost: 1,
+      retired: 1,
+    });
 
     expect(kpis.categoryCounts).toEqual({
       functional: 1,

@@ -1,15 +1,10 @@
 import {getFirestore} from 'firebase-admin/firestore';
-import {computeDepotKpis, type DepotTotals} from '../../../src/domain/kpis';
-import type {DepotScope} from '../../../src/domain/organization';
+import {computeDepotKpis} from '../../../src/domain/kpis';
 import {STATE_IDS, type StateId} from '../../../src/domain/vehicleState';
 import {defineCallable} from '../common/defineCallable';
 import {depotRequestSchema} from '../common/schemas';
+import {createDepotAggregator} from './depotAggregator';
 import {authorizeDepot} from './depotQueries';
-import {
-  countOpenTaskVehicles,
-  countVehiclesByStateId,
-  sumBatteryLevels,
-} from './depotTotals';
 
 async function fetchAvailableStateIds(): Promise<StateId[]> {
   const {docs} = await getFirestore()
@@ -19,36 +14,19 @@ async function fetchAvailableStateIds(): Promise<StateId[]> {
   return STATE_IDS.filter(stateId => docs.some(({id}) => id === stateId));
 }
 
-/** The read-only transaction gives all counts one snapshot, and takes no locks. */
-function fetchDepotTotals(scope: DepotScope): Promise<DepotTotals> {
-  return getFirestore().runTransaction(
-    async transaction => {
-      const [
-        vehicleCountByStateId,
-        battery,
-        openTaskVehicleCount,
-        availableStateIds,
-      ] = await Promise.all([
-        countVehiclesByStateId(transaction, scope),
-        sumBatteryLevels(transaction, scope),
-        countOpenTaskVehicles(transaction, scope),
-        fetchAvailableStateIds(),
-      ]);
-      return {
-        vehicleCountByStateId,
-        battery,
-        openTaskVehicleCount,
-        availableStateIds,
-      };
-    },
-    {readOnly: true},
-  );
-}
-
 export const getDepotKpis = defineCallable<'getDepotKpis'>(
   depotRequestSchema,
   async ({depotId}, caller) => {
     const scope = await authorizeDepot(caller, depotId);
-    return computeDepotKpis(await fetchDepotTotals(scope));
+    const availableStateIds = await fetchAvailableStateIds();
+    // A read-only transaction gives all counts one snapshot, and takes no locks.
+    return getFirestore().runTransaction(
+      transaction =>
+        computeDepotKpis(
+          createDepotAggregator(transaction, scope),
+          availableStateIds,
+        ),
+      {readOnly: true},
+    );
   },
 );

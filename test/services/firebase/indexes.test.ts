@@ -6,7 +6,7 @@ import {startSignedInPhone} from '../../support/testPhone';
 const EQUALITY_OPERATORS = ['EQUAL', 'IN', 'ARRAY_CONTAINS', 'IS_NULL'];
 const READ_API_NAMES = ['damage', 'directory', 'history', 'tasks', 'vehicles'];
 
-/** For the aggregations in functions/src/depots/depotTotals.ts. */
+/** For the aggregations in functions/src/depots/depotAggregator.ts. */
 const FUNCTION_INDEXES = ['batteryPct', 'stateId'].map(fieldName =>
   formatIndex('vehicles', ['branchId', 'depotId'], fieldName, 'ASCENDING'),
 );
@@ -115,6 +115,6 @@ describe('firestore.indexes.json', () => {
       ),
     );
 
-    expect(pathsWithSortedQueries).toEqual(['depots/depotTotals.ts']);
+    expect(pathsWithSortedQueries).toEqual(['depots/depotAggregator.ts']);
   });
 });
