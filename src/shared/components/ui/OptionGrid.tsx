@@ -49,7 +49,8 @@ export function OptionGrid<Value extends string>({
                 variant={option.icon ? 'label' : 'captionStrong'}
                 color={isSelected ? 'primary' : 'text'}
                 align="center"
-                numberOfLines={2}
+                // With two lines, a single word would break instead of shrinking.
+                numberOfLines={option.label.includes(' ') ? 2 : 1}
                 adjustsFontSizeToFit
               >
                 {option.label}
