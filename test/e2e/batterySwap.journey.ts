@@ -6,8 +6,17 @@ import {waitUntil} from '../support/waitUntil';
 
 journey('scans and swaps a battery offline, then syncs', {}, async phone => {
   const code = SHOWCASE_CODES.scooter;
-  const {clickButton, clickControl, startSwap, waitForText} =
-    createScanSteps(phone);
+  const {
+    clickButton,
+    clickControl,
+    openScanner,
+    scanVehicle,
+    startSwap,
+    waitForText,
+  } = createScanSteps(phone);
+  // The fleet and the keys must both be on the phone before it goes offline.
+  await openScanner();
+  await scanVehicle(SHOWCASE_CODES.car);
   await clickControl('tab', 'common.tabs.settings');
   await waitForText('lock.settings.keys.valid', {expiry: ''});
   await phone.setDevice({network: 'offline'});
