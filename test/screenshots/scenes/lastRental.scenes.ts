@@ -22,13 +22,8 @@ scene('with photos', {}, async phone => {
   await phone.capture('rental-photos');
   const {page, t} = phone;
   await dragPhotos(phone, 3);
-  const secondPhoto = getButton(phone, 'photos.open', {
-    position: 2,
-    photoCount: 3,
-  });
-  await secondPhoto.waitFor();
   await phone.capture('rental-photos-swiped');
-  await secondPhoto.click();
+  await page.getByLabel(t('photos.open', {position: 2, photoCount: 3})).click();
   await page.getByRole('button', {name: t('photos.zoomIn')}).click();
   await page.getByLabel(t('photos.status.loading')).waitFor({state: 'hidden'});
   await phone.capture('rental-viewer');

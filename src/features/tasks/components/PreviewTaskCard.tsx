@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: SPACING.sm,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingVertical: SPACING.xs},
   action: {maxWidth: '42%'},
 });

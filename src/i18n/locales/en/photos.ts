@@ -33,7 +33,7 @@ export const photos = {
     failed: 'Photos could not be loaded.',
   },
   error: {
-    unreadable: 'A file could not be read as a photo. Choose another one.',
+    unreadable: 'A file could not be read as a photo. Choose another.',
     storageFull:
       'This phone is out of storage. Free some space, then add the photo again.',
     galleryFailed: 'The gallery could not be opened. Try again.',

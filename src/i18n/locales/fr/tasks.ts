@@ -33,7 +33,7 @@ export const tasks: Translation['tasks'] = {
     yours: 'à vous',
     unassigned: 'non attribuée',
     noPosition: 'Sans position',
-    due: 'Échéance\u00A0: {{time}}',
+    due: 'Délai\u00A0: {{time}}',
     overdue: '{{duration}} de retard',
     moreTasks_one: '+{{count, number}}\u00A0tâche',
     moreTasks_other: '+{{count, number}}\u00A0tâches',
