@@ -1,3 +1,4 @@
+import {MAX_BULK_VEHICLE_COUNT} from './limits';
 import type {Task, TaskCategory} from './task';
 import type {Vehicle} from './vehicle';
 import {getVehicleTypeSpec} from './vehicleTypes';
@@ -9,6 +10,8 @@ export interface BulkStatePlan {
 
 export interface BulkTaskPlan {
   targets: Vehicle[];
+  /** Eligible vehicles beyond `MAX_BULK_VEHICLE_COUNT`, left for the next batch. */
+  deferredCount: number;
   /** Vehicles that already have an open task of the category. */
   duplicates: Vehicle[];
   /** Vehicles of a type to which the category does not apply. */
@@ -32,7 +35,12 @@ export function planBulkTasks(
   category: TaskCategory | null,
   openTasksByVehicleId: ReadonlyMap<string, readonly Task[]>,
 ): BulkTaskPlan {
-  const plan: BulkTaskPlan = {targets: [], duplicates: [], inapplicable: []};
+  const plan: BulkTaskPlan = {
+    targets: [],
+    deferredCount: 0,
+    duplicates: [],
+    inapplicable: [],
+  };
   for (const vehicle of vehicles) {
     const openTasks = openTasksByVehicleId.get(vehicle.id) ?? [];
     const {hasSwappableBattery} = getVehicleTypeSpec(vehicle.type);
@@ -40,8 +48,10 @@ export function planBulkTasks(
       plan.inapplicable.push(vehicle);
     } else if (openTasks.some(task => task.category === category)) {
       plan.duplicates.push(vehicle);
-    } else {
+    } else if (plan.targets.length < MAX_BULK_VEHICLE_COUNT) {
       plan.targets.push(vehicle);
+    } else {
+      plan.deferredCount += 1;
     }
   }
   return plan;

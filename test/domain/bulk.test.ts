@@ -29,8 +29,24 @@ describe('planBulkTasks', () => {
   it('skips existing swaps and vehicles without a swappable battery', () => {
     expect(planBulkTasks(vehicles, 'battery_swap', openTasks)).toEqual({
       targets: [rentedMoped],
+      deferredCount: 0,
       duplicates: [scooter],
       inapplicable: [car],
+    });
+  });
+
+  it('applies the limit after skipping vehicles', () => {
+    const eligibleVehicles = Array.from({length: 203}, () => buildVehicle());
+
+    const plan = planBulkTasks(
+      [scooter, ...eligibleVehicles],
+      'battery_swap',
+      openTasks,
+    );
+
+    expect(plan).toMatchObject({
+      targets: eligibleVehicles.slice(0, 200),
+      deferredCount: 3,
     });
   });
 

@@ -7,6 +7,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressTab,
   renderSignedInApp,
 } from '../../support/renderApp';
 import {scanBatch} from '../../support/scanScreens';
@@ -173,5 +174,36 @@ describe('bulk task creation', () => {
     await pressButton('Discard');
 
     expect(await screen.findByText('1 vehicle scanned')).toBeOnTheScreen();
+  });
+});
+
+describe('a list of more than 200 vehicles', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const depot = await createTestDepot();
+    await Promise.all(Array.from({length: 202}, () => depot.addVehicle()));
+    phone = await renderSignedInApp(await depot.addUser());
+    phone.disconnect();
+    await pressTab('Map');
+    await pressButton('202 in view');
+    await pressButton('Act on all 202');
+  });
+
+  it('offers the remaining tasks after the first batch', async () => {
+    await pressControl('radio', 'Cleaning');
+
+    await pressButton('Create 200 of 202 tasks');
+
+    await screen.findByRole('button', {name: 'Create 2 tasks'});
+    expect(selectOpenTasks(phone.getState())).toHaveLength(200);
+  });
+
+  it('explains why it offers no state', async () => {
+    await pressControl('radio', 'Set state');
+
+    expect(
+      await screen.findByText('Too many for one state change'),
+    ).toBeVisible();
   });
 });

@@ -52,6 +52,14 @@ scene('list', {}, async ({page, t, capture}) => {
   await clickButton(page, t('map.list.select'));
   await clickButton(page, buildCountPattern(t, 'map.list.selectFirst'));
   await capture('map-list-selection-limit');
+
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, buildCountPattern(t, 'map.list.actOnAll'));
+  await page.getByRole('radio', {name: t('bulk.task.tab')}).waitFor();
+  await capture('bulk-task-batches');
+
+  await page.getByRole('radio', {name: t('bulk.state.tab')}).click();
+  await capture('bulk-state-over-limit');
 });
 
 scene('search and stack', {}, async ({page, t, capture}) => {

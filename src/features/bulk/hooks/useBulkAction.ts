@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {shallowEqual} from 'react-redux';
+import {MAX_BULK_VEHICLE_COUNT} from '../../../domain/limits';
 import {
   batchCleared,
   batchVehiclesAdded,
@@ -17,7 +18,9 @@ export function useBulkAction(vehicleIds: string[]) {
   const isScanBatch = useAppSelector(state =>
     shallowEqual(selectBatchVehicleIds(state), vehicleIds),
   );
-  const [mode, setMode] = useState<'state' | 'task'>('state');
+  const [mode, setMode] = useState<'state' | 'task'>(
+    vehicleIds.length > MAX_BULK_VEHICLE_COUNT ? 'task' : 'state',
+  );
   const bulkState = useBulkState({
     vehicles,
     onApplied: finishAction,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getCommonValue, planBulkTasks} from '../../../domain/bulk';
 import type {Task, TaskInput} from '../../../domain/task';
 import type {Vehicle} from '../../../domain/vehicle';
+import {useDoubleTapGuard} from '../../../shared/hooks/useDoubleTapGuard';
 import {useToast} from '../../../shared/toast/useToast';
 import {createBulkTasks} from '../../../store/bulk/bulk.thunks';
 import {useOperatorName} from '../../../store/directory/useOperatorName';
@@ -26,7 +27,13 @@ export function useBulkTasks({vehicles, onApplied}: BulkTasksOptions) {
     string,
     Task[]
   > | null>(null);
+  const guardPress = useDoubleTapGuard();
   const form = useTaskForm({onSubmit: saveTasks});
+  const plan = planBulkTasks(
+    vehicles,
+    form.values.category,
+    tasksAtSubmission ?? openTasksByVehicleId,
+  );
 
   async function saveTasks(input: TaskInput) {
     setTasksAtSubmission(current => current ?? openTasksByVehicleId);
@@ -36,7 +43,7 @@ export function useBulkTasks({vehicles, onApplied}: BulkTasksOptions) {
       return;
     }
     const {assigneeId} = input;
-    const skippedCount = vehicles.length - count;
+    const skippedCount = vehicles.length - count - plan.deferredCount;
     const sentences = [
       assigneeId
         ? t('bulk.task.assigned', {count, name: getOperatorName(assigneeId)})
@@ -44,17 +51,18 @@ export function useBulkTasks({vehicles, onApplied}: BulkTasksOptions) {
       skippedCount > 0 && t('bulk.task.skipped', {count: skippedCount}),
     ];
     showToast({message: sentences.filter(Boolean).join(' ')});
-    onApplied();
+    if (plan.deferredCount > 0) {
+      setTasksAtSubmission(null);
+    } else {
+      onApplied();
+    }
   }
 
   return {
     form,
     isSubmitted: tasksAtSubmission !== null,
     commonVehicleType: getCommonValue(vehicles.map(({type}) => type)),
-    plan: planBulkTasks(
-      vehicles,
-      form.values.category,
-      tasksAtSubmission ?? openTasksByVehicleId,
-    ),
+    plan,
+    submitBatch: guardPress(form.submitForm),
   };
 }

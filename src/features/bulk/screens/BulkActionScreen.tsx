@@ -1,5 +1,7 @@
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {BulkTaskPlan} from '../../../domain/bulk';
 import {
   Button,
   Callout,
@@ -17,6 +19,18 @@ import {BulkStateFields} from '../components/BulkStateFields';
 import {SkippedVehicles} from '../components/SkippedVehicles';
 import {formatVehicleCodes} from '../formatVehicleCodes';
 import {useBulkAction} from '../hooks/useBulkAction';
+
+function getSubmitLabel({targets, deferredCount}: BulkTaskPlan, t: TFunction) {
+  if (deferredCount > 0) {
+    return t('bulk.task.submitBatch', {
+      batchCount: targets.length,
+      totalCount: targets.length + deferredCount,
+    });
+  }
+  return targets.length > 0
+    ? t('bulk.task.submit', {count: targets.length})
+    : t('bulk.task.nothingToCreate');
+}
 
 export function BulkActionScreen({route}: RootScreenProps<'BulkAction'>) {
   const {t} = useTranslation();
@@ -59,14 +73,10 @@ export function BulkActionScreen({route}: RootScreenProps<'BulkAction'>) {
       footer={
         mode === 'task' && (
           <Button
-            label={
-              plan.targets.length > 0
-                ? t('bulk.task.submit', {count: plan.targets.length})
-                : t('bulk.task.nothingToCreate')
-            }
+            label={getSubmitLabel(plan, t)}
             isDisabled={plan.targets.length === 0}
             isLoading={bulkTasks.isSubmitted}
-            onPress={form.submitForm}
+            onPress={bulkTasks.submitBatch}
           />
         )
       }

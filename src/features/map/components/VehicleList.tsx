@@ -1,7 +1,6 @@
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MAX_BULK_VEHICLE_COUNT} from '../../../domain/limits';
 import {Button, CardList, ScreenFooter} from '../../../shared/components';
 import {useRootNavigation} from '../../../shared/hooks/useRootNavigation';
 import {SPACING} from '../../../theme';
@@ -15,7 +14,6 @@ interface VehicleListProps {
   onVehiclePress(vehicleId: string): void;
   /** Called before the bulk action screen opens. */
   onNavigate?(): void;
-
   emptyState?: ReactElement;
 }
 
@@ -33,7 +31,6 @@ export function VehicleList({
   const {checkedIds, selectedIds, toggleVehicle, ...selection} =
     useVehicleSelection(vehicleIds);
   const targetIds = checkedIds ? selectedIds : vehicleIds;
-  const isWithinLimit = targetIds.length <= MAX_BULK_VEHICLE_COUNT;
 
   const renderRow = useCallback(
     ({item: vehicleId}: {item: string}) =>
@@ -61,7 +58,6 @@ export function VehicleList({
         data={vehicleIds}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-
         ListEmptyComponent={emptyState}
       />
       {(checkedIds || vehicleIds.length > 1) && (
@@ -81,20 +77,18 @@ export function VehicleList({
               onPress={
                 checkedIds ? selection.stopSelecting : selection.selectNone
               }
-              style={isWithinLimit ? styles.secondaryButton : styles.fill}
+              style={styles.secondaryButton}
             />
-            {isWithinLimit && (
-              <Button
-                label={
-                  checkedIds
-                    ? t('map.list.actOnSelected', {count: targetIds.length})
-                    : t('map.list.actOnAll', {value: targetIds.length})
-                }
-                isDisabled={targetIds.length === 0}
-                onPress={openBulkAction}
-                style={styles.fill}
-              />
-            )}
+            <Button
+              label={
+                checkedIds
+                  ? t('map.list.actOnSelected', {count: targetIds.length})
+                  : t('map.list.actOnAll', {value: targetIds.length})
+              }
+              isDisabled={targetIds.length === 0}
+              onPress={openBulkAction}
+              style={styles.fill}
+            />
           </View>
         </ScreenFooter>
       )}

@@ -19,6 +19,9 @@ export const bulk = {
     allRentedHint_one: 'Include it with the switch above to change its state.',
     allRentedHint_other:
       'Include them with the switch above to change their state.',
+    overLimit: 'Too many for one state change',
+    overLimitHint:
+      'Go back and select up to {{maxCount, number}} vehicles, or narrow the filter.',
     applied_one: '{{count, number}} vehicle set to {{state}}.',
     applied_other: '{{count, number}} vehicles set to {{state}}.',
     excluded_one: '{{count, number}} rented vehicle left out.',
@@ -36,6 +39,8 @@ export const bulk = {
     tab: 'Create task',
     submit_one: 'Create {{count, number}} task',
     submit_other: 'Create {{count, number}} tasks',
+    submitBatch:
+      'Create {{batchCount, number}} of {{totalCount, number}} tasks',
     nothingToCreate: 'No tasks to create',
     duplicates_one:
       'Skipping {{count, number}} that already has this task:\n{{codes}}',

@@ -22,6 +22,9 @@ export const bulk: Translation['bulk'] = {
       'Inclúyelo con el interruptor de arriba para cambiar su estado.',
     allRentedHint_other:
       'Inclúyelos con el interruptor de arriba para cambiar su estado.',
+    overLimit: 'Demasiados vehículos a la vez',
+    overLimitHint:
+      'Vuelve atrás y selecciona hasta {{maxCount, number}} vehículos, o afina el filtro.',
     applied_one: '{{count, number}} vehículo pasa a «{{state}}».',
     applied_other: '{{count, number}} vehículos pasan a «{{state}}».',
     excluded_one: 'Se omite {{count, number}} alquilado.',
@@ -38,6 +41,8 @@ export const bulk: Translation['bulk'] = {
     tab: 'Crear tarea',
     submit_one: 'Crear {{count, number}} tarea',
     submit_other: 'Crear {{count, number}} tareas',
+    submitBatch:
+      'Crear {{batchCount, number}} de {{totalCount, number}} tareas',
     nothingToCreate: 'No hay tareas que crear',
     duplicates_one:
       'Se omite {{count, number}} que ya tiene esta tarea:\n{{codes}}',

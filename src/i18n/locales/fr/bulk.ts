@@ -20,6 +20,9 @@ export const bulk: Translation['bulk'] = {
     allRented_other: 'Tous ces véhicules sont en location',
     allRentedHint_one: 'Activez l’option ci-dessus pour changer son état.',
     allRentedHint_other: 'Activez l’option ci-dessus pour changer leur état.',
+    overLimit: 'Trop de véhicules à la fois',
+    overLimitHint:
+      'Revenez en arrière et sélectionnez jusqu’à {{maxCount, number}} véhicules, ou affinez le filtre.',
     applied_one: '{{count, number}} véhicule passé à «\u00A0{{state}}\u00A0».',
     applied_other:
       '{{count, number}} véhicules passés à «\u00A0{{state}}\u00A0».',
@@ -38,6 +41,8 @@ export const bulk: Translation['bulk'] = {
     tab: 'Créer une tâche',
     submit_one: 'Créer {{count, number}} tâche',
     submit_other: 'Créer {{count, number}} tâches',
+    submitBatch:
+      'Créer {{batchCount, number}} tâches sur {{totalCount, number}}',
     nothingToCreate: 'Aucune tâche à créer',
     duplicates_one:
       '{{count, number}} ignoré, qui a déjà cette tâche\u00A0:\n{{codes}}',
