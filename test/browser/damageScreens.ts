@@ -1,19 +1,5 @@
-import type {Phone} from './openPhone';
+import {getButton, getText, type Screen} from './controls';
 import {openVehicleProfile} from './vehicleScreens';
-
-type Screen = Pick<Phone, 'page' | 't'>;
-type Message = Parameters<Phone['t']>;
-
-export function getButton({page, t}: Screen, ...message: Message) {
-  return page.getByRole('button', {name: t(...message), exact: true}).last();
-}
-
-export function getText({page, t}: Screen, ...message: Message) {
-  return page
-    .getByText(t(...message), {exact: true})
-    .filter({visible: true})
-    .last();
-}
 
 export async function openDamageTab(screen: Screen, code: string) {
   await openVehicleProfile(screen, code);

@@ -1,15 +1,5 @@
-import type {Phone} from './openPhone';
+import {getButton, type Screen} from './controls';
 import {openVehiclePreview} from './vehicleScreens';
-
-type Screen = Pick<Phone, 'page' | 't'>;
-
-/** Presses the button labelled by `key` in the topmost sheet. */
-export function pressSheetButton({page, t}: Screen, key: string) {
-  return page
-    .getByRole('button', {name: t(key), exact: true})
-    .last()
-    .click();
-}
 
 export async function openLockSheet(
   {page, t}: Screen,
@@ -17,6 +7,6 @@ export async function openLockSheet(
   keyStatus = 'valid',
 ) {
   await openVehiclePreview({page, t}, code);
-  await pressSheetButton({page, t}, 'lock.button');
+  await getButton({page, t}, 'lock.button').click();
   await page.getByText(t(`lock.keys.${keyStatus}`, {expiry: ''})).waitFor();
 }

@@ -1,12 +1,6 @@
-import type {Phone} from './openPhone';
+import type {Screen} from './controls';
 import type {ScenarioContext} from './scenario';
 import {findVehicleDocument, openVehicleProfile} from './vehicleScreens';
-
-type Screen = Pick<Phone, 'page' | 't'>;
-
-export function getButton({page, t}: Screen, labelKey: string) {
-  return page.getByRole('button', {name: t(labelKey), exact: true});
-}
 
 export function getTaskRow({page, t}: Screen, category: string, code = '') {
   const categoryLabel = t(`domain.taskCategory.${category}`);
@@ -31,10 +25,6 @@ export function selectCategory({page, t}: Screen, category: string) {
       exact: true,
     })
     .click();
-}
-
-export function waitForText({page}: Screen, text: string) {
-  return page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
 export async function findTaskDocument(

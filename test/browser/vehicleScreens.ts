@@ -1,7 +1,5 @@
-import type {Phone} from './openPhone';
+import type {Screen} from './controls';
 import type {ScenarioContext} from './scenario';
-
-type Screen = Pick<Phone, 'page' | 't'>;
 
 export async function openVehiclePreview({page, t}: Screen, code: string) {
   await page.getByRole('tab', {name: t('common.tabs.map')}).click();

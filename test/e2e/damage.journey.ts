@@ -1,8 +1,7 @@
 import {SHOWCASE_CODES} from '../../dev/seed/showcaseVehicles';
+import {getButton, getText} from '../browser/controls';
 import {
   dragPhotos,
-  getButton,
-  getText,
   openReportForm,
   openReviewList,
   takePhotos,

@@ -1,5 +1,6 @@
 import {SHOWCASE_CODES} from '../../dev/seed/showcaseVehicles';
-import {openLockSheet, pressSheetButton} from '../browser/lockSheet';
+import {getButton} from '../browser/controls';
+import {openLockSheet} from '../browser/lockSheet';
 import {journey} from '../browser/scenario';
 import {findVehicleDocument} from '../browser/vehicleScreens';
 import {waitUntil} from '../support/waitUntil';
@@ -21,7 +22,7 @@ journey(
     await openLockSheet(context, code);
 
     await setDevice({network: 'offline'});
-    await pressSheetButton(context, 'lock.actions.unlock.label');
+    await getButton(context, 'lock.actions.unlock.label').click();
     await page.getByText(t('lock.actions.unlock.confirmed', {code})).waitFor();
 
     await page.reload();

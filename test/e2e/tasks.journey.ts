@@ -1,12 +1,11 @@
 import {SHOWCASE_CODES} from '../../dev/seed/showcaseVehicles';
+import {getButton, waitForText} from '../browser/controls';
 import {journey} from '../browser/scenario';
 import {
-  getButton,
   getTaskRow,
   openTaskList,
   openVehicleTasks,
   selectCategory,
-  waitForText,
 } from '../browser/taskScreens';
 
 const COMPLETION_NOTE = 'Tightened the stem bolt.';

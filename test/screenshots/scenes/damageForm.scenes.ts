@@ -1,7 +1,6 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {getButton, getText} from '../../browser/controls';
 import {
-  getButton,
-  getText,
   openReportForm,
   takePhotos,
   waitForPhotos,

@@ -1,5 +1,6 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
-import {getButton, getText, takePhotos} from '../../browser/damageScreens';
+import {getButton, getText} from '../../browser/controls';
+import {takePhotos} from '../../browser/damageScreens';
 import type {Phone} from '../../browser/openPhone';
 import {scene} from '../../browser/scenario';
 import {findTaskDocument} from '../../browser/taskScreens';

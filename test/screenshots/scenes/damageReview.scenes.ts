@@ -1,9 +1,5 @@
-import {
-  getButton,
-  getText,
-  openReviewList,
-  waitForPhotos,
-} from '../../browser/damageScreens';
+import {getButton, getText} from '../../browser/controls';
+import {openReviewList, waitForPhotos} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
 
 scene('queue', {user: 'supervisor'}, async phone => {

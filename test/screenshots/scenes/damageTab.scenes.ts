@@ -1,11 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {DAY_MS} from '../../../src/domain/time';
-import {
-  getButton,
-  getText,
-  openDamageTab,
-  waitForPhotos,
-} from '../../browser/damageScreens';
+import {getButton, getText} from '../../browser/controls';
+import {openDamageTab, waitForPhotos} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
 
 const CODES_BY_TYPE = {

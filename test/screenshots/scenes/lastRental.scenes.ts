@@ -1,10 +1,6 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
-import {
-  dragPhotos,
-  getButton,
-  getText,
-  waitForPhotos,
-} from '../../browser/damageScreens';
+import {getButton, getText} from '../../browser/controls';
+import {dragPhotos, waitForPhotos} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
 import {openVehiclePreview} from '../../browser/vehicleScreens';
 

@@ -1,7 +1,8 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/domain/time';
 import {STEP_TIMEOUT_MS} from '../../../src/services/bluetooth/lockExchange';
-import {openLockSheet, pressSheetButton} from '../../browser/lockSheet';
+import {getButton} from '../../browser/controls';
+import {openLockSheet} from '../../browser/lockSheet';
 import {scene, type ScenarioContext} from '../../browser/scenario';
 import {openVehiclePreview} from '../../browser/vehicleScreens';
 
@@ -22,7 +23,7 @@ scene('unlock', {}, async context => {
   await capture('lock-actions');
 
   await setDevice({network: 'offline', bluetoothLatencyMs: 1000});
-  await pressSheetButton(context, 'lock.actions.unlock.label');
+  await getButton(context, 'lock.actions.unlock.label').click();
   await page.getByText(t('lock.steps.confirming.active')).waitFor();
   await setDevice({areVehiclesInRange: false});
   await capture('lock-confirming');
@@ -35,7 +36,7 @@ scene('unlock', {}, async context => {
   );
 
   await setDevice({areVehiclesInRange: true, bluetoothLatencyMs: 0});
-  await pressSheetButton(context, 'common.retry');
+  await getButton(context, 'common.retry').click();
   await captureText(context, 'lock-unlocked', 'lock.actions.unlock.confirmed', {
     code,
   });
@@ -43,10 +44,10 @@ scene('unlock', {}, async context => {
 
 scene('rented', {device: {areVehiclesMoving: true}}, async context => {
   await openLockSheet(context, SHOWCASE_CODES.rented);
-  await pressSheetButton(context, 'lock.actions.lock.label');
+  await getButton(context, 'lock.actions.lock.label').click();
   await captureText(context, 'lock-rented', 'lock.rented.message');
 
-  await pressSheetButton(context, 'lock.actions.lock.confirm');
+  await getButton(context, 'lock.actions.lock.confirm').click();
   await captureText(context, 'lock-moving', 'lock.failures.moving.message');
 });
 
@@ -56,7 +57,7 @@ scene(
   async context => {
     const {setDevice, advanceTime} = context;
     await openLockSheet(context, SHOWCASE_CODES.car);
-    await pressSheetButton(context, 'lock.actions.unlock.label');
+    await getButton(context, 'lock.actions.unlock.label').click();
     await captureText(
       context,
       'lock-denied',
@@ -64,7 +65,7 @@ scene(
     );
 
     await setDevice({bluetoothPermission: 'granted', radioStatus: 'off'});
-    await pressSheetButton(context, 'common.retry');
+    await getButton(context, 'common.retry').click();
     await captureText(
       context,
       'lock-radio-off',
@@ -74,7 +75,7 @@ scene(
     // Keeps the next Retry outside the double-tap interval.
     await advanceTime(SECOND_MS);
     await setDevice({radioStatus: 'on', areVehiclesInRange: false});
-    await pressSheetButton(context, 'common.retry');
+    await getButton(context, 'common.retry').click();
     await captureText(context, 'lock-scanning', 'lock.steps.scanning.active');
 
     await advanceTime(STEP_TIMEOUT_MS);
@@ -91,14 +92,14 @@ scene('no key', {user: null}, async context => {
   await context.signIn('technician');
   await openLockSheet(context, SHOWCASE_CODES.car, 'missing');
   await context.setDevice({network: 'offline'});
-  await pressSheetButton(context, 'lock.actions.unlock.label');
+  await getButton(context, 'lock.actions.unlock.label').click();
   await captureText(context, 'lock-no-key', 'lock.failures.noKey.message');
 });
 
 scene('ring', {}, async context => {
   const code = SHOWCASE_CODES.available;
   await openVehiclePreview(context, code);
-  await pressSheetButton(context, 'lock.actions.ring.label');
+  await getButton(context, 'lock.actions.ring.label').click();
   await captureText(context, 'lock-ringing', 'lock.actions.ring.confirmed', {
     code,
   });

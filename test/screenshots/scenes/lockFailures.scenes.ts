@@ -1,6 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {DAY_MS} from '../../../src/domain/time';
-import {openLockSheet, pressSheetButton} from '../../browser/lockSheet';
+import {getButton} from '../../browser/controls';
+import {openLockSheet} from '../../browser/lockSheet';
 import {scene, type ScenarioContext} from '../../browser/scenario';
 import {
   findVehicleDocument,
@@ -40,7 +41,7 @@ async function captureFailure(
   name: string,
   reason: string,
 ) {
-  await pressSheetButton(context, 'lock.actions.open_battery.label');
+  await getButton(context, 'lock.actions.open_battery.label').click();
   await context.page
     .getByText(context.t(`lock.failures.${reason}.hint`))
     .waitFor();
@@ -48,8 +49,8 @@ async function captureFailure(
 }
 
 async function reopenLockSheet(context: ScenarioContext) {
-  await pressSheetButton(context, 'common.close');
-  await pressSheetButton(context, 'lock.button');
+  await getButton(context, 'common.close').click();
+  await getButton(context, 'lock.button').click();
 }
 
 scene('device faults', {device: {areLocksJammed: true}}, async context => {
@@ -75,7 +76,7 @@ for (const [name, reason, fields] of REGISTRATION_FAULTS) {
 
 scene('busy', {device: {areVehiclesInRange: false}}, async context => {
   await openVehiclePreview(context, CODE);
-  await pressSheetButton(context, 'lock.actions.ring.label');
-  await pressSheetButton(context, 'lock.button');
+  await getButton(context, 'lock.actions.ring.label').click();
+  await getButton(context, 'lock.button').click();
   await captureFailure(context, 'lock-busy', 'busy');
 });

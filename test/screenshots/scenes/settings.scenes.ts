@@ -1,6 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {MINUTE_MS} from '../../../src/domain/time';
-import {getButton, getText, openReportForm} from '../../browser/damageScreens';
+import {getButton, getText} from '../../browser/controls';
+import {openReportForm} from '../../browser/damageScreens';
 import {createScanSteps} from '../../browser/scanScreens';
 import {scene} from '../../browser/scenario';
 import {

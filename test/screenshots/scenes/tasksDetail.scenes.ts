@@ -1,13 +1,12 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {getButton, waitForText} from '../../browser/controls';
 import type {Phone} from '../../browser/openPhone';
 import {scene} from '../../browser/scenario';
 import {
   findTaskDocument,
-  getButton,
   getTaskRow,
   openVehicleTasks,
-  waitForText,
 } from '../../browser/taskScreens';
 import {openVehiclePreview} from '../../browser/vehicleScreens';
 

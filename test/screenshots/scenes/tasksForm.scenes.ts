@@ -1,11 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {getButton, waitForText} from '../../browser/controls';
 import {scene} from '../../browser/scenario';
-import {
-  getButton,
-  openVehicleTasks,
-  selectCategory,
-  waitForText,
-} from '../../browser/taskScreens';
+import {openVehicleTasks, selectCategory} from '../../browser/taskScreens';
 import {findVehicleDocument} from '../../browser/vehicleScreens';
 
 scene('supervisor', {user: 'supervisor'}, async context => {

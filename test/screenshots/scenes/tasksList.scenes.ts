@@ -1,11 +1,7 @@
 import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
+import {getButton, waitForText} from '../../browser/controls';
 import {scene} from '../../browser/scenario';
-import {
-  getButton,
-  getTaskRow,
-  openTaskList,
-  waitForText,
-} from '../../browser/taskScreens';
+import {getTaskRow, openTaskList} from '../../browser/taskScreens';
 
 scene('filters and location', {}, async context => {
   const {page, t, capture, setDevice} = context;
