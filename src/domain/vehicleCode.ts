@@ -18,7 +18,7 @@ const MAX_SPELLING_COUNT = 30;
 const MAX_SPELLING_LENGTH = 128;
 
 /** Removes case, accents, spaces and separators from `text`. */
-export function normalizeVehicleCode(text: string): string {
+function normalizeVehicleCode(text: string): string {
   return text.normalize('NFKD').toUpperCase().replace(NON_ALPHANUMERIC, '');
 }
 

@@ -7,7 +7,7 @@ export async function scanCode(text: string) {
   fireEvent(screen.getByTestId('code-scanner'), 'scan', text);
 }
 
-export async function scanVehicle(code: string) {
+async function scanVehicle(code: string) {
   await pressTab('Scan');
   await scanCode(code);
 }

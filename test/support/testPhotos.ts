@@ -4,7 +4,7 @@ import type {FakeDevice} from '../../dev/fakes/createFakeDevice';
 let photoCount = 0;
 
 /** Returns a small JPEG whose bytes differ from those of every earlier call. */
-export async function createJpegBase64(): Promise<string> {
+async function createJpegBase64(): Promise<string> {
   photoCount += 1;
   const create = {
     width: 16 + photoCount,

@@ -6,7 +6,7 @@ import type {IssuedBleKeys} from '../callables';
 import {DAY_MS} from '../time';
 import {encodeGrant} from './grant';
 
-export const KEY_LIFETIME_MS = DAY_MS;
+const KEY_LIFETIME_MS = DAY_MS;
 const SESSION_KEY_BYTE_COUNT = 16;
 
 interface BleKeyRequest {

@@ -7,7 +7,7 @@ import type {LockAction, VehicleRefusalReason} from './lockCommand';
 export const PROTOCOL_VERSION = 1;
 export const VEHICLE_NONCE_BYTE_COUNT = 16;
 export const PHONE_NONCE_BYTE_COUNT = 8;
-export const MAC_BYTE_COUNT = 16;
+const MAC_BYTE_COUNT = 16;
 
 export const ACTION_CODES: Record<LockAction, number> = {
   lock: 0x01,

@@ -14,7 +14,7 @@ import {probeConnection, startNewProbe} from './connection.thunks';
 
 /** A listener never notices dropped packets, so the app probes while online too. */
 export const ONLINE_PROBE_INTERVAL_MS = 30 * SECOND_MS;
-export const OFFLINE_PROBE_INTERVAL_MS = 3 * SECOND_MS;
+const OFFLINE_PROBE_INTERVAL_MS = 3 * SECOND_MS;
 
 function selectCanProbe({connection, session}: RootState): boolean {
   return (

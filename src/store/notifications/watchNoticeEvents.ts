@@ -17,8 +17,8 @@ import type {AppStore, RootState} from '../store.types';
 import {combineUnsubscribes} from '../watchState';
 
 /** A bulk assignment arrives as many snapshots, and must cause one notice. */
-export const BATCH_DEBOUNCE_MS = 2 * SECOND_MS;
-export const FETCH_RETRY_DELAY_MS = 30 * SECOND_MS;
+const BATCH_DEBOUNCE_MS = 2 * SECOND_MS;
+const FETCH_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /**
  * Calls `onChange` for each server snapshot except the first one after a launch

@@ -16,7 +16,7 @@ import {
 } from './storageLayout';
 
 const USER_DATA_SAVE_DELAY_MS = 100;
-export const MIRROR_SAVE_DELAY_MS = 3 * SECOND_MS;
+const MIRROR_SAVE_DELAY_MS = 3 * SECOND_MS;
 
 interface SaveSchedule {
   sliceNames: readonly (keyof RootState)[];

@@ -20,11 +20,9 @@ export const taskFiltersSlice = createSlice({
   },
   selectors: {
     selectTaskFilters: state => state,
-    selectHasTaskFilters: state => state.category !== null || state.isMineOnly,
   },
 });
 
 export const {taskFiltersChanged, taskFiltersCleared} =
   taskFiltersSlice.actions;
-export const {selectTaskFilters, selectHasTaskFilters} =
-  taskFiltersSlice.selectors;
+export const {selectTaskFilters} = taskFiltersSlice.selectors;

@@ -49,7 +49,7 @@ const applyTaskUpdate = weakMapMemoize(
 );
 
 /** The mirror with the user's commands applied, so it includes tasks that the user just closed. */
-export const selectTasksById = createSelector(
+const selectTasksById = createSelector(
   [
     (state: RootState) => state.tasks.tasksById,
     selectTasksClosedInConflicts,

@@ -18,7 +18,7 @@ export const LONGEST_NOTE = 'é'.repeat(MAX_NOTE_LENGTH);
 export const OVERSIZED_TEXT = 'x'.repeat(MAX_NOTE_LENGTH + 1);
 export const FUTURE_TIME = new Date(Date.now() + HOUR_MS);
 
-export async function storeVehicle(overrides = {}) {
+async function storeVehicle(overrides = {}) {
   const scope = {branchId: BRANCH_ID, depotId: 'depot-1'};
   const vehicleId = randomUUID();
   await storeDocument(`vehicles/${vehicleId}`, {
