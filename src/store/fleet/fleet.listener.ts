@@ -12,10 +12,10 @@ import type {
   StoreListener,
   StoreServices,
 } from '../store.types';
+import {BATCH_INTERVAL_MS, createThrottle} from '../throttle';
 import {combineUnsubscribes, watchState} from '../watchState';
 import {fleetChanged, fleetListenerConfirmed, fleetLoaded} from './fleet.slice';
 import {omitMirroredChanges} from './omitMirroredChanges';
-import {createThrottle} from './throttle';
 
 /** Covers a write that is stamped before a query runs and commits after it. */
 const CURSOR_MARGIN_MS = 10 * SECOND_MS;
@@ -24,7 +24,6 @@ export const MAX_CURSOR_AGE_MS = 6 * HOUR_MS;
 export const MAX_CYCLE_DURATION_MS = 5 * MINUTE_MS;
 /** Each snapshot costs time in proportion to the size of its whole result. */
 export const MAX_LISTENER_RESULT_COUNT = 100;
-export const BATCH_INTERVAL_MS = 200;
 
 interface SyncCycle {
   isCursorAdvanceDue(): boolean;

@@ -1,4 +1,7 @@
-import type {CancelTimer, Clock} from '../../services/clock/clock.types';
+import type {CancelTimer, Clock} from '../services/clock/clock.types';
+
+/** The least time between two store updates from one Firestore listener. */
+export const BATCH_INTERVAL_MS = 200;
 
 export interface Throttle {
   /** Runs the task now or, within `intervalMs` of its last run, once at the end of that interval. */
