@@ -68,6 +68,8 @@ export function createAuthApi(client: FirebaseClient): AuthApi {
         await secureStorage.setItem(REFRESH_TOKEN_KEY, user.refreshToken);
         return {status: 'signedIn', operator};
       } catch (error) {
+        // A request that timed out may still succeed; a discarded SDK stores no credentials.
+        client.resetSdk();
         const reason =
           SIGN_IN_FAILURE_BY_CODE[getStatusCode(error)] ?? 'unavailable';
         return {status: 'failed', reason};
