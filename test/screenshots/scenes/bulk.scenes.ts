@@ -58,3 +58,22 @@ scene('partial failure', {}, async phone => {
   await phone.page.getByText(new RegExp(`^${available}\\s?:`)).waitFor();
   await phone.capture('bulk-partial-failure');
 });
+
+scene('no eligible vehicle', {}, async phone => {
+  const {clickButton, clickControl, scanBatch, waitForText} =
+    createScanSteps(phone);
+  await scanBatch([scooter, available]);
+  await clickButton('map.list.actOnSelected', {count: 2});
+  await clickControl('radio', 'bulk.task.tab');
+  await clickControl('radio', 'domain.taskCategory.battery_swap');
+  const removedVehicle = await findVehicleDocument(phone, available);
+  await removedVehicle.ref.delete();
+  await phone.admin.firestore.collection('vehicleRemovals').add({
+    branchId: MAIN_BRANCH_ID,
+    depotId: removedVehicle.get('depotId'),
+    vehicleId: removedVehicle.id,
+    removedAt: new Date(),
+  });
+  await waitForText('bulk.missing', {count: 1});
+  await phone.capture('bulk-no-eligible-vehicle');
+});

@@ -1,3 +1,5 @@
+import {SEED_ACCOUNTS} from '../../../dev/seed/operators';
+import {grantOperatorAccess} from '../../../scripts/admin/operatorAccess';
 import {getButton, getText} from '../../browser/controls';
 import {openReviewList, waitForPhotos} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
@@ -40,4 +42,30 @@ scene('queue', {user: 'supervisor'}, async phone => {
   await getButton(phone, 'common.done').click();
   await getText(phone, 'damage.review.allDoneTitle').waitFor();
   await capture('damage-review-done');
+});
+
+scene('not loaded', {user: null}, async phone => {
+  await phone.delayRequests('Listen');
+  await phone.signIn('supervisor');
+  await openReviewList(phone);
+  await phone.capture('damage-review-loading');
+
+  await phone.setDevice({network: 'offline'});
+  await getText(phone, 'damage.notLoaded').waitFor();
+  await phone.capture('damage-review-not-loaded');
+});
+
+scene('role removed', {user: 'supervisor'}, async phone => {
+  const {email, displayName, role, branchIds} = SEED_ACCOUNTS.find(
+    ({uid}) => uid === 'supervisor',
+  );
+  const account = {email, displayName, role, branchIds};
+  await openReviewList(phone);
+  await grantOperatorAccess(phone.admin, {...account, role: 'technician'});
+  try {
+    await getText(phone, 'damage.review.supervisorsOnlyTitle').waitFor();
+    await phone.capture('damage-review-role-removed');
+  } finally {
+    await grantOperatorAccess(phone.admin, account);
+  }
 });

@@ -2,7 +2,10 @@ import {SHOWCASE_CODES} from '../../../dev/seed/showcaseVehicles';
 import {getButton, getText} from '../../browser/controls';
 import {dragPhotos, waitForPhotos} from '../../browser/damageScreens';
 import {scene} from '../../browser/scenario';
-import {openVehiclePreview} from '../../browser/vehicleScreens';
+import {
+  findVehicleDocument,
+  openVehiclePreview,
+} from '../../browser/vehicleScreens';
 
 scene('with photos', {}, async phone => {
   const stopFailing = await phone.failRequests('getPhotoUrls');
@@ -32,4 +35,17 @@ scene('without photos', {}, async phone => {
   releaseRequests();
   await getText(phone, 'photos.status.empty').waitFor();
   await phone.capture('rental-no-photo');
+});
+
+scene('never rented', {}, async phone => {
+  const code = SHOWCASE_CODES.withoutRentalPhotos;
+  const vehicle = await findVehicleDocument(phone, code);
+  const {docs} = await phone.admin.firestore
+    .collection('rentals')
+    .where('vehicleId', '==', vehicle.id)
+    .get();
+  await Promise.all(docs.map(({ref}) => ref.delete()));
+  await openVehiclePreview(phone, code);
+  await getText(phone, 'photos.status.noRental').waitFor();
+  await phone.capture('rental-none');
 });
