@@ -134,9 +134,14 @@ describe('lock sheet', () => {
 
 describe('lock sheet failures', () => {
   it.each([
-    ['areVehiclesMoving', true, 'The vehicle is moving.'],
-    ['vehicleClockOffsetMs', DAY_MS, REFRESH_KEYS],
-  ])('explains the refusal when %s is %s', async (control, value, message) => {
+    [
+      'of a moving moped (field case 9)',
+      'areVehiclesMoving',
+      true,
+      'The vehicle is moving.',
+    ],
+    ['of an expired key', 'vehicleClockOffsetMs', DAY_MS, REFRESH_KEYS],
+  ])('explains the refusal %s', async (_cause, control, value, message) => {
     const {bluetooth, lock} = await renderLockSheet({type: 'moped'});
     bluetooth[control].set(value);
 

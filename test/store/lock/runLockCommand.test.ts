@@ -80,7 +80,7 @@ describe('runLockCommand', () => {
     expect(await outcome).toEqual({status: 'cancelled'});
   });
 
-  it('syncs only the event of a failed lock, never the command', async () => {
+  it('field case 8: syncs only the event of a failed lock, never the command', async () => {
     const {phone, vehicle, bluetooth, lock} = await createLockScenario();
     phone.disconnect();
     bluetooth.droppedOperation.set('connect');
