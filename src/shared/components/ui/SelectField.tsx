@@ -117,7 +117,7 @@ const useStyles = createStyles(colors => ({
   valueAfterIcon: {marginLeft: 10},
   list: {
     width: 312,
-    maxHeight: 496,
+    maxHeight: '84%',
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
