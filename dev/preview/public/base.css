@@ -66,3 +66,8 @@ textarea {
 .glyph {
   font: 18px/1 Ionicons;
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}
