@@ -10,6 +10,7 @@ import type {Task} from '../../src/domain/task';
 import type {Vehicle} from '../../src/domain/vehicle';
 import {getAdmin} from './admin';
 import {buildDamageReport, buildTask, buildVehicle} from './builders';
+import {registerCleanup} from './cleanup';
 
 export type TestDepot = Awaited<ReturnType<typeof createTestDepot>>;
 export type TestUser = Awaited<ReturnType<typeof createTestAccount>>;
@@ -44,6 +45,19 @@ export function serializeVehicle({
   };
 }
 
+/** The emulator scans a whole collection for each query, so leftover vehicles slow later tests. */
+async function deleteVehicles(depotId: string) {
+  const {firestore} = getAdmin();
+  const {docs} = await firestore
+    .collection('vehicles')
+    .where('depotId', '==', depotId)
+    .select()
+    .get();
+  const batch = firestore.batch();
+  docs.forEach(({ref}) => batch.delete(ref));
+  await batch.commit();
+}
+
 /** Creates a depot, in a new branch by default, so that tests never share data. */
 export async function createTestDepot({
   name = 'River North',
@@ -57,6 +71,7 @@ export async function createTestDepot({
   await firestore
     .doc(`depots/${scope.depotId}`)
     .set({branchId, name, geofence});
+  registerCleanup(() => deleteVehicles(scope.depotId));
 
   return {
     ...scope,
