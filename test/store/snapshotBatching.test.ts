@@ -43,7 +43,7 @@ beforeEach(async () => {
 });
 
 function openDepot(depotId) {
-  const storedSlices = {fleet: undefined};
+  const storedSlices = {fleet: undefined, tasks: undefined};
   store.dispatch(depotOpened({branchId: 'branch-1', depotId, storedSlices}));
 }
 
