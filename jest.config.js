@@ -28,6 +28,8 @@ module.exports = {
   testTimeout: 90_000,
   // Firestore's WebChannel transport leaves 45 s timers after it is terminated.
   forceExit: true,
+  // A worker retains each file's modules, and one worker alone would exhaust Node's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
