@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const auth: Translation['auth'] = {
-  tagline: 'Gardez chaque véhicule en service.',
+  tagline: 'Toute la flotte en service.',
   signIn: 'Se connecter',
   email: 'E-mail professionnel',
   emailPlaceholder: 'nom@operateur.example',
@@ -39,7 +39,7 @@ export const auth: Translation['auth'] = {
     subtitle: 'Où travaillez-vous aujourd’hui\u00A0? Vous pourrez changer.',
     loadingTitle: 'Bienvenue',
     loadingSubtitle: 'Chargement de vos agences et dépôts.',
-    default: 'Votre agence habituelle',
+    default: 'Par défaut',
     depotCount_one: '{{count, number}} dépôt',
     depotCount_other: '{{count, number}} dépôts',
     continue: 'Continuer',
