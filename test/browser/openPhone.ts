@@ -71,8 +71,12 @@ export async function openPhone(
     },
   };
 
+  await page.addInitScript(css => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets = [styleSheet];
+  }, buildFontScaleCss(variant.fontScale));
   await page.goto(`/?frame=${variant.frame}`, {timeout: START_TIMEOUT_MS});
-  await page.addStyleTag({content: buildFontScaleCss(variant.fontScale)});
   await phone.setDevice(device);
   if (user) {
     await phone.signIn(user, branchId);
