@@ -1,4 +1,5 @@
 import type {Command} from '../../domain/command';
+import {compareByCode} from '../../domain/vehicleCode';
 import type {Alert, CommandAlertCause} from '../../store/alerts/alerts.slice';
 
 export interface CommandAlertGroup {
@@ -18,7 +19,10 @@ export function groupCommandAlerts(alerts: Alert[]): CommandAlertGroup[] {
       .filter(alert => alert.cause === cause)
       .map(alert => alert.command)
       .sort((first, second) =>
-        first.target.vehicleCode.localeCompare(second.target.vehicleCode),
+        compareByCode(
+          {code: first.target.vehicleCode},
+          {code: second.target.vehicleCode},
+        ),
       );
     const vehicleCodes = [
       ...new Set(commands.map(command => command.target.vehicleCode)),
