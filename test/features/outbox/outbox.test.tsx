@@ -157,6 +157,14 @@ describe('alerts', () => {
     ).toHaveLength(5);
   });
 
+  it('offers no Review action while the outbox is open', async () => {
+    await causeConflict({priority: 'high'});
+
+    await screen.findByRole('alert', {name: /^SC-1: not saved/});
+
+    expect(screen.queryByRole('button', {name: 'Review'})).toBeNull();
+  });
+
   it('opens the outbox from the toast of a conflict', async () => {
     await pressButton('Back');
     await sendConflictingStart({priority: 'high'});
